@@ -1,0 +1,3 @@
+export interface StageRenderer {
+  supportsAr(): Promise<boolean>;
+}

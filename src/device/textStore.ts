@@ -1,0 +1,6 @@
+/** Small values that outlive the app's process. */
+export interface TextStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
