@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#F59E0B</color>
+    <color name="backdrop">#1E1B4B</color>
+</resources>
