@@ -1,4 +1,4 @@
 module.exports = {
-  projects: ['<rootDir>/test/*/jest.config.js'],
+  projects: ['<rootDir>/test/*/jest*.config.js'],
   testTimeout: 120_000,
 };
