@@ -1,0 +1,2 @@
+// The entry point of the threads that take large courses off the event loop.
+export { packBackup, packSnapshot } from './backups/packing';

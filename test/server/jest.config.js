@@ -1,0 +1,7 @@
+module.exports = {
+  displayName: 'server',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/server'],
+  testEnvironment: 'node',
+  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+};
