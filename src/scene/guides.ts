@@ -1,0 +1,115 @@
+import { colors } from '../config/theme';
+import { createElement } from '../course/create';
+import type { StageElement } from '../course/types';
+import { elementNode } from './elementNodes';
+import { boundsOf, centerOf, IDENTITY, multiply, ORIGIN } from './space';
+import type { SceneNode, Transform, Vec3 } from './types';
+
+// Nodes that the app adds to a stage, to show where things are.
+
+const FLOOR_HALF_WIDTH = 0.8;
+const FLOOR_SQUARES = 8;
+const OUTLINE_MARGIN = 0.012;
+
+function lineNode(
+  id: string,
+  points: Vec3[],
+  color: string,
+  transform: Transform,
+): SceneNode {
+  return {
+    id,
+    name: id,
+    body: { type: 'line', points, color },
+    size: ORIGIN,
+    transform,
+    opacity: 1,
+    animation: null,
+    glideFrom: null,
+  };
+}
+
+function markerNode(
+  id: string,
+  [posX, posY, posZ]: Vec3,
+  look: Partial<StageElement>,
+): SceneNode {
+  return elementNode(
+    createElement({
+      id,
+      name: id,
+      kind: 'shape',
+      color: colors.accent,
+      posX,
+      posY,
+      posZ,
+      ...look,
+    }),
+  );
+}
+
+/** One line that snakes over the floor, first one way and then the other. */
+export function floorNode(): SceneNode {
+  const rows = Array.from({ length: FLOOR_SQUARES + 1 }, (_, row): Vec3[] => {
+    const z = FLOOR_HALF_WIDTH * ((2 * row) / FLOOR_SQUARES - 1);
+    const x = row % 2 === 0 ? FLOOR_HALF_WIDTH : -FLOOR_HALF_WIDTH;
+    return [
+      [-x, 0, z],
+      [x, 0, z],
+    ];
+  }).flat();
+  return lineNode(
+    'floor',
+    [...rows, ...rows.map(([x, y, z]): Vec3 => [-z, y, -x])],
+    colors.floorLine,
+    IDENTITY,
+  );
+}
+
+// A walk along all twelve edges of a box; each word gives the signs of one corner.
+const BOX_WALK =
+  '--- +-- +-+ --+ --- -+- ++- +-- ++- +++ +-+ +++ -++ --+ -++ -+-'
+    .split(' ')
+    .map(
+      corner => [...corner].map(sign => (sign === '+' ? 0.5 : -0.5)) as Vec3,
+    );
+
+export function outlineNode({ id, size, transform }: SceneNode): SceneNode {
+  const outer = size.map(
+    metres => metres * transform.scale + OUTLINE_MARGIN,
+  ) as Vec3;
+  return lineNode(
+    `outline ${id}`,
+    BOX_WALK.map(corner => multiply(corner, outer)),
+    colors.accent,
+    { ...transform, scale: 1 },
+  );
+}
+
+export function reticleNode(surface: Vec3): SceneNode {
+  return markerNode('reticle', surface, {
+    shape: 'ring',
+    scale: 0.8,
+    stretchY: 0.3,
+  });
+}
+
+export function markNode(point: Vec3, index: number): SceneNode {
+  return markerNode(`mark ${index + 1}`, point, {
+    shape: 'sphere',
+    scale: 0.12,
+    color: colors.right,
+  });
+}
+
+/** A bobbing arrow over what should be tapped next. */
+export function hintNode(target: SceneNode): SceneNode {
+  const bounds = boundsOf([target]);
+  const [x] = centerOf(bounds);
+  const arrow = markerNode(
+    'hint',
+    [x, bounds.max[1] + 0.05, bounds.max[2] + 0.03],
+    { shape: 'arrow', scale: 0.5, color: colors.right },
+  );
+  return { ...arrow, animation: { kind: 'bob', loop: true, run: 0 } };
+}
