@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radii, sizes, space } from '../../config/theme';
+import { AppText } from './AppText';
+import { Heading } from './Heading';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+// A question in the middle of the screen. It is open for as long as it is rendered.
+export function Dialog({ title, message, onClose, children }: DialogProps) {
+  return (
+    <Overlay
+      label={title}
+      onDismiss={onClose}
+      placement={styles.placement}
+      panelStyle={styles.panel}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Heading>{title}</Heading>
+        {message ? <AppText tone="secondary">{message}</AppText> : null}
+        {children}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  placement: { justifyContent: 'center', padding: space.gutter },
+  panel: {
+    maxWidth: 420,
+    borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  content: { gap: 14, padding: 20 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii } from '../../config/theme';
+import { AppText } from './AppText';
+
+interface NumberBadgeProps {
+  number: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NumberBadge({ number, style }: NumberBadgeProps) {
+  return (
+    <View style={[styles.badge, style]}>
+      <AppText size="small" weight="bold">
+        {number}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.glass,
+  },
+});

@@ -1,0 +1,102 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScreenProps } from '../../config/routes';
+import { colors, radii, sizes, space } from '../../config/theme';
+import { useFormFactor } from '../../hooks/common/useFormFactor';
+import { useCourse } from '../../hooks/course/useCourses';
+import { useLessons } from '../../hooks/course/useLessons';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Heading } from '../common/Heading';
+import { Loaded } from '../common/Loaded';
+import { LoadedScreen } from '../layout/LoadedScreen';
+import { Screen } from '../layout/Screen';
+import { CourseCover } from './CourseCover';
+import { CourseHeaderActions } from './CourseHeaderActions';
+import { LessonList } from './LessonList';
+
+export function CourseDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'CourseDetail'>) {
+  const { courseId } = route.params;
+  const { t } = useTranslation();
+  const { hasSidebar } = useFormFactor();
+  const { bottom } = useSafeAreaInsets();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const lessons = useLessons(courseId);
+  const hasStages = lessons.data?.some(({ stageCount }) => stageCount > 0);
+
+  return (
+    <LoadedScreen query={useCourse(courseId)}>
+      {course => (
+        <Screen fill actions={<CourseHeaderActions course={course} />}>
+          <Animated.ScrollView
+            ref={scrollRef}
+            contentContainerStyle={[
+              styles.page,
+              hasSidebar && styles.sideBySide,
+              { paddingBottom: bottom + space.gutter },
+            ]}
+          >
+            <View style={[styles.column, hasSidebar && styles.sidebar]}>
+              <CourseCover course={course} style={styles.cover} />
+              <Heading size="display">{course.title}</Heading>
+              {course.description ? (
+                <AppText tone="secondary">{course.description}</AppText>
+              ) : null}
+              <Button
+                variant="primary"
+                icon={Play}
+                label={t('common.play')}
+                disabled={!hasStages}
+                onPress={() => navigation.navigate('Player', { courseId })}
+              />
+            </View>
+            <View style={styles.column}>
+              <Heading>{t('course.lesson.heading')}</Heading>
+              <Loaded query={lessons}>
+                {list => (
+                  <LessonList
+                    course={course}
+                    lessons={list}
+                    scrollRef={scrollRef}
+                  />
+                )}
+              </Loaded>
+            </View>
+          </Animated.ScrollView>
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    alignItems: 'center',
+    gap: space.section,
+    padding: space.gutter,
+    paddingTop: space.tight,
+  },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+  },
+  column: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    gap: space.gap,
+  },
+  sidebar: { maxWidth: sizes.sidebar },
+  cover: {
+    borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Image, Path, Rect, Text } from 'react-native-svg';
+import { fonts } from '../../config/theme';
+import { drawThumbnail, THUMBNAIL_SIZE } from '../../scene/thumbnail';
+import type { SceneNode } from '../../scene/types';
+
+interface StageDrawingProps {
+  nodes: readonly SceneNode[];
+}
+
+const MILLIMETRES = 1000;
+const VIEW_BOX = [
+  -THUMBNAIL_SIZE.width / 2,
+  -THUMBNAIL_SIZE.height / 2,
+  THUMBNAIL_SIZE.width,
+  THUMBNAIL_SIZE.height,
+].join(' ');
+
+// A flat picture that fills its parent. Drawn from data, it is never stale and never shows a room.
+export const StageDrawing = memo(function ({ nodes }: StageDrawingProps) {
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+        {drawThumbnail(nodes).map((mark, index) =>
+          mark.type === 'facets' ? (
+            <Path
+              key={index}
+              d={mark.path}
+              fill={mark.fill}
+              stroke={mark.fill}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
+          ) : (
+            <G key={index} transform={`matrix(${mark.matrix.join(' ')})`}>
+              <Card node={mark.node} />
+            </G>
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+});
+
+function Card({ node: { body, size } }: { node: SceneNode }) {
+  const width = size[0] * MILLIMETRES;
+  const height = size[1] * MILLIMETRES;
+  const frame = { x: -width / 2, y: -height / 2, width, height };
+  if (body.type === 'picture' || body.type === 'video') {
+    return (
+      <Image
+        {...frame}
+        href={body.type === 'video' ? body.posterUri : body.uri}
+      />
+    );
+  }
+  if (body.type !== 'label') {
+    return null;
+  }
+  const { lines, fontSize, lineHeight, cornerRadius } = body.layout;
+  return (
+    <>
+      <Rect {...frame} rx={cornerRadius * MILLIMETRES} fill={body.color} />
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          y={
+            ((index - (lines.length - 1) / 2) * lineHeight + fontSize / 3) *
+            MILLIMETRES
+          }
+          fill={body.ink}
+          fontFamily={fonts.medium}
+          fontSize={fontSize * MILLIMETRES}
+          textAnchor="middle"
+        >
+          {line}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,66 @@
+import type { Stage } from '../../course/types';
+import type { LessonRef } from '../../storage/courses/lessons';
+import {
+  listStages,
+  loadStage,
+  type StageRef,
+} from '../../storage/courses/readStages';
+import { reorder } from '../../storage/courses/rows';
+import {
+  addStage,
+  deleteStage,
+  duplicateStage,
+  moveStage,
+} from '../../storage/courses/writeStages';
+import { useCourseEdit, useCourseQuery } from './useCourseData';
+
+interface Transfer {
+  stageId: string;
+  toLessonId: string;
+}
+
+export function useStage(ref: StageRef) {
+  return useCourseQuery(ref.courseId, ['stage', ref.stageId], database =>
+    loadStage(database, ref),
+  );
+}
+
+export function useStages(lesson: LessonRef) {
+  return useCourseQuery(
+    lesson.courseId,
+    ['stages', lesson.lessonId],
+    database => listStages(database, lesson),
+  );
+}
+
+export function useStageListEdits({ courseId, lessonId }: LessonRef) {
+  return {
+    add: useCourseEdit(
+      courseId,
+      (
+        database,
+        { stage, afterStageId }: { stage: Stage; afterStageId?: string },
+      ) => addStage(database, { courseId, lessonId, afterStageId }, stage),
+    ).mutate,
+    copy: useCourseEdit(
+      courseId,
+      (database, { stageId, toLessonId }: Transfer) =>
+        duplicateStage(database, stageId, {
+          courseId,
+          lessonId: toLessonId,
+          afterStageId: stageId,
+        }),
+    ).mutate,
+    move: useCourseEdit(
+      courseId,
+      (database, { stageId, toLessonId }: Transfer) =>
+        moveStage(database, stageId, { courseId, lessonId: toLessonId }),
+    ).mutate,
+    reorder: useCourseEdit(courseId, (database, ids: string[]) =>
+      reorder(database, 'stages', courseId, ids),
+    ).mutate,
+    remove: useCourseEdit(courseId, (database, stageId: string) =>
+      deleteStage(database, { courseId, stageId }),
+    ).mutate,
+  };
+}

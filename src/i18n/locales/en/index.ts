@@ -1,0 +1,15 @@
+export { default as account } from './account.json';
+export { default as check } from './check.json';
+export { default as common } from './common.json';
+export { default as course } from './course.json';
+export { default as editor } from './editor.json';
+export { default as generate } from './generate.json';
+export { default as home } from './home.json';
+export { default as media } from './media.json';
+export { default as player } from './player.json';
+export { default as results } from './results.json';
+export { default as rules } from './rules.json';
+export { default as settings } from './settings.json';
+export { default as sharing } from './sharing.json';
+export { default as stage } from './stage.json';
+export { default as templates } from './templates.json';
