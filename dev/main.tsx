@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import { createBrowserDevice } from './device/createBrowserDevice';
+import { claimStorage } from './preview/claimStorage';
+import { Desk } from './preview/Desk';
+
+const WIDEST_PHONE = 760;
+
+// The desk shows this same page in a frame, so the app always has a window of its own size.
+const showsDesk =
+  window.parent === window &&
+  innerWidth > WIDEST_PHONE &&
+  !matchMedia('(pointer: coarse)').matches;
+
+async function page(): Promise<ReactNode> {
+  if (showsDesk) {
+    return <Desk />;
+  }
+  await claimStorage(() =>
+    root.render(
+      <p className="notice">
+        Benchstep is open in another tab. Close that one to go on here.
+      </p>,
+    ),
+  );
+  return <App device={await createBrowserDevice()} />;
+}
+
+const root = createRoot(document.getElementById('root')!);
+void page().then(content => root.render(content));
