@@ -1,9 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Gradient } from '../../src/device/native/Gradient';
 import { PdfView } from '../../src/device/native/PdfView';
 import { VideoView } from '../../src/device/native/VideoView';
-
-const nativeProps = name => screen.UNSAFE_getByType(name).props;
+import { nativeProps } from './phone/nativeViews';
 
 test('a gradient turns about its middle', () => {
   render(<Gradient colors={['#312E81', '#0F172A']} angle={160} />);

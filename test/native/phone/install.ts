@@ -8,12 +8,29 @@ import { sandbox } from './sandbox';
 import { SQLite } from './sqliteModule';
 import * as systemModules from './systemModules';
 import { ReactNativeBlobUtil } from './transferModule';
+import * as viroModules from './viroModules';
 
 jest.unmock('react-native/Libraries/Linking/Linking');
 
-Object.assign(NativeModules, fileModules, mediaModules, systemModules, {
-  SQLite,
-  ReactNativeBlobUtil,
-});
+// Views have no tags here, and libraries refuse to call native code without one.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('@react-native/jest-preset/jest/mocks/RendererProxy'),
+  findNodeHandle: () => 1,
+}));
+
+Object.assign(
+  NativeModules,
+  fileModules,
+  mediaModules,
+  systemModules,
+  viroModules,
+  {
+    SQLite,
+    ReactNativeBlobUtil,
+  },
+);
+
+// Viro logs as it loads.
+jest.spyOn(console, 'log').mockImplementation();
 
 afterAll(() => rmSync(sandbox, { recursive: true }));
