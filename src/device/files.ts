@@ -25,6 +25,7 @@ export interface Files {
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Overwrites part of an existing file in place. */
   writeBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /** Rejects what is not UTF-8. */
   readText(path: string): Promise<string>;
   /** Creates the file if it is missing. */
   appendText(path: string, text: string): Promise<void>;

@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   /** Null when the source does not tell before the file is copied. */
   bytes: number | null;
+  /** Its first bytes, which tell its kind before it is copied. */
+  readStart(length: number): Promise<Uint8Array>;
   /** Puts the file at a path of the app's own. */
   saveTo(path: string): Promise<void>;
   /** Drops any temporary copy of a file that will not be saved. */

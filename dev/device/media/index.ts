@@ -1,4 +1,10 @@
 import type { Device } from '../../../src/device/Device';
+import { browserArchives } from './archives';
+import { browserFiles } from './files';
+import { browserMediaTools } from './mediaTools';
+import { BrowserPdfView, BrowserVideoView } from './mediaViews';
+import { browserPickers } from './pickers';
+import { browserSharing } from './sharing';
 
 type MediaStandIns = Pick<
   Device,
@@ -12,5 +18,16 @@ type MediaStandIns = Pick<
 >;
 
 export async function mediaStandIns(): Promise<MediaStandIns> {
-  return {} as MediaStandIns;
+  const files = browserFiles();
+  await files.makeFolder(files.dataFolder);
+  await files.makeFolder(files.cacheFolder);
+  return {
+    files,
+    pickers: browserPickers,
+    mediaTools: browserMediaTools,
+    archives: browserArchives(files),
+    sharing: browserSharing(files),
+    VideoView: BrowserVideoView,
+    PdfView: BrowserPdfView,
+  };
 }
