@@ -1,4 +1,7 @@
 import type { Device } from '../../../src/device/Device';
+import { browserLinks } from './links';
+import { browserNetwork, routeRequestsThroughRadio } from './radio';
+import { browserTransfers } from './transfers';
 
 type CloudStandIns = Pick<
   Device,
@@ -6,5 +9,11 @@ type CloudStandIns = Pick<
 >;
 
 export function cloudStandIns(): CloudStandIns {
-  return { serverUrl: `${location.origin}/api` } as CloudStandIns;
+  routeRequestsThroughRadio();
+  return {
+    serverUrl: `${location.origin}/api`,
+    network: browserNetwork,
+    links: browserLinks,
+    transfers: browserTransfers,
+  };
 }

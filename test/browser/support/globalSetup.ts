@@ -1,12 +1,18 @@
+import { startScratchBackend } from '../../support/scratchBackend';
+
 export default async function globalSetup() {
   const { buildPreview, serveBuiltPreview } =
     await import('../../../dev/preview/builtPreview.mts');
   if (!process.env.SKIP_BUILD) {
     await buildPreview();
   }
-  const preview = await serveBuiltPreview({ port: 0 });
+  const backend = await startScratchBackend();
+  const preview = await serveBuiltPreview({ ...backend, port: 0 });
   process.env.PREVIEW_URL = preview.url;
+  process.env.API_URL = backend.apiUrl;
+  process.env.MAIL_URL = backend.mailUrl;
   return async () => {
     await preview.stop();
+    await backend.stop();
   };
 }

@@ -1,0 +1,48 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { useConnection } from '../../hooks/account/useCloud';
+import { useSignIn } from '../../hooks/account/useSignIn';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Screen } from '../layout/Screen';
+import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { isOnline, user } = useConnection();
+  const { sent, requestCode, verify, startOver } = useSignIn();
+  return (
+    <Screen title={t('account.signIn.title')}>
+      {!isOnline && (
+        <Banner icon={WifiOff} message={t('account.signIn.offline')} />
+      )}
+      {sent ? (
+        <>
+          <AppText tone="secondary">
+            {t(`account.signIn.sentBy.${sent.channel}`, { email: sent.email })}
+          </AppText>
+          <CodeForm
+            confirmLabel={t('account.signIn.title')}
+            onConfirm={code => verify(sent.email, code)}
+            onResend={() => requestCode.mutateAsync(sent)}
+          />
+          <Button
+            variant="link"
+            compact
+            label={t('account.signIn.otherAddress')}
+            onPress={startOver}
+          />
+        </>
+      ) : (
+        <>
+          <AppText tone="secondary">
+            {t(user ? 'account.expired' : 'account.signIn.why')}
+          </AppText>
+          <EmailForm requestCode={requestCode} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createScratchDatabase } from '../../dev/backend/postgres';
+import { startBackend } from '../../dev/backend/startBackend';
+
+/** The real server on a free port, with a database and a media folder that go when it stops. */
+export async function startScratchBackend(options) {
+  const database = await createScratchDatabase();
+  const mediaDir = await mkdtemp(join(tmpdir(), 'benchstep-media-'));
+  const backend = await startBackend({
+    databaseUrl: database.url,
+    mediaDir,
+    port: 0,
+    ...options,
+  });
+  return {
+    ...backend,
+    async stop() {
+      await backend.stop();
+      await Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+    },
+  };
+}
+
+/** The latest one-time code that the server sent to this address or number. */
+export async function codeSentTo(recipient, mailUrl) {
+  const messages = await (await fetch(mailUrl)).json();
+  return messages.find(({ to }) => to === recipient).text.match(/\b\d{6}\b/)[0];
+}
