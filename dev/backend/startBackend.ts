@@ -13,6 +13,9 @@ import {
 import { startServer } from '../../server/src/startServer';
 import { startInbox } from './inbox';
 
+/** Small, because many tests run at once and PostgreSQL takes 100 connections in all. */
+export const POOL_SIZE = 4;
+
 export interface BackendOptions extends Partial<
   Omit<Services, 'policy' | 'database' | 'coursePacker'>
 > {
@@ -29,6 +32,7 @@ export interface Backend {
   apiUrl: string;
   /** Lists the caught e-mails and text messages as JSON, newest first. */
   mailUrl: string;
+  tidyUp(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -42,7 +46,7 @@ export async function startBackend({
   ...overrides
 }: BackendOptions): Promise<Backend> {
   const mediaStore = await openFolderStore(mediaDir);
-  const database = await openDatabase(databaseUrl);
+  const database = await openDatabase(databaseUrl, POOL_SIZE);
   const inbox = await startInbox();
   const server = await startServer('127.0.0.1', port, url => ({
     database,
@@ -63,6 +67,7 @@ export async function startBackend({
   return {
     apiUrl: server.url,
     mailUrl: inbox.mailUrl,
+    tidyUp: server.tidyUp,
     async stop() {
       await server.stop(1000);
       await inbox.stop();

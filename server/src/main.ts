@@ -16,12 +16,12 @@ const blame = (names: string) => (failure: NodeJS.ErrnoException) => {
 };
 
 async function openServices(settings: Settings): Promise<Services> {
-  const { media, smsUrl } = settings;
+  const { databaseUrl, databasePoolSize, media, smsUrl } = settings;
   return {
     mediaStore: await ('s3' in media
       ? openS3Store(media.s3).catch(blame('S3_ENDPOINT, S3_BUCKET'))
       : openFolderStore(media.folder).catch(blame('MEDIA_DIR'))),
-    database: await openDatabase(settings.databaseUrl).catch(
+    database: await openDatabase(databaseUrl, databasePoolSize).catch(
       blame('DATABASE_URL'),
     ),
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),

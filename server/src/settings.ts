@@ -8,6 +8,7 @@ export interface Settings {
   port: number;
   logLevel: string;
   databaseUrl: string;
+  databasePoolSize: number;
   smtpUrl: string;
   mailFrom: string;
   smsUrl: string | null;
@@ -46,6 +47,8 @@ const listOf = (item: Joi.Schema, kind: string) =>
 
 const environmentSchema = Joi.object({
   DATABASE_URL: address('postgres', 'postgresql').required(),
+  // Migrating takes two connections.
+  DATABASE_POOL_SIZE: whole.min(2).default(10),
   SMTP_URL: url('smtp', 'smtps').required(),
   MAIL_FROM: text
     .pattern(/@/)
@@ -100,6 +103,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     port: env.PORT,
     logLevel: env.LOG_LEVEL,
     databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     smsUrl: env.SMS_URL ?? null,

@@ -6,6 +6,8 @@ import { HOUR } from './time';
 
 export interface RunningServer {
   url: string;
+  /** Erases what has expired, as the server does at its start and every hour. */
+  tidyUp(): Promise<void>;
   /** Gives the requests under way `graceMs` to finish, then closes the services. */
   stop(graceMs: number): Promise<void>;
 }
@@ -20,17 +22,21 @@ export async function startServer(
   const services = servicesFor(listener.url);
   listener.answerWith(createServer(services));
 
-  const tidy = () =>
-    tidyUp(services).catch(failure =>
-      services.logger.error({ failure }, 'Tidying up failed'),
-    );
-  let tidying = tidy();
-  const tidyTimer = setInterval(() => {
-    tidying = tidying.then(tidy);
-  }, HOUR);
+  let tidying = Promise.resolve();
+  const tidyNext = () => {
+    tidying = tidying
+      .then(() => tidyUp(services))
+      .catch(failure =>
+        services.logger.error({ failure }, 'Tidying up failed'),
+      );
+    return tidying;
+  };
+  void tidyNext();
+  const tidyTimer = setInterval(tidyNext, HOUR);
 
   return {
     url: listener.url,
+    tidyUp: tidyNext,
     async stop(graceMs) {
       clearInterval(tidyTimer);
       await listener.close(graceMs);

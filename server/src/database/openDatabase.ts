@@ -20,11 +20,15 @@ async function migrate(database: DataSource): Promise<void> {
 }
 
 /** Connects, and brings the tables up to date. */
-export async function openDatabase(url: string): Promise<DataSource> {
+export async function openDatabase(
+  url: string,
+  poolSize: number,
+): Promise<DataSource> {
   const database = await new DataSource({
     type: 'postgres',
     driver: pg,
     url,
+    poolSize,
     applicationName: 'benchstep',
     connectTimeoutMS: 20 * SECOND,
     extra: { keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND },

@@ -12,7 +12,7 @@ import { recordRun, runReportSchema } from './recordRun';
 import { resultsCsv } from './resultsCsv';
 import { cursorSchema, everyRun, runPage } from './runPages';
 
-const UNFIT_FOR_FILE_NAME = /[\p{C}\\/:*?"<>|]+/gu;
+const UNFIT_FOR_FILE_NAME = /^\.+|[\s\p{C}\\/:*?"<>|]+/gu;
 
 export function resultRoutes(app: Express, services: Services): void {
   const { database } = services;

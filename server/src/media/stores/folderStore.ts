@@ -30,7 +30,7 @@ async function* syncingAlongside(
   await syncing;
 }
 
-/** Makes a new file's name last. Windows cannot sync a folder, and does not need to. */
+/** Makes the list of files last. Windows cannot sync a folder, and does not need to. */
 async function syncNames(folder: string): Promise<void> {
   if (process.platform !== 'win32') {
     const handle = await open(folder);
@@ -59,6 +59,10 @@ export async function openFolderStore(folder: string): Promise<MediaStore> {
         end: end - 1,
         highWaterMark: READ_BUFFER_BYTES,
       }),
-    remove: key => rm(join(folder, key), { force: true }),
+    async remove(key) {
+      await rm(join(folder, key), { force: true });
+      // Also fails if the file only seemed absent because the whole folder is.
+      await syncNames(folder);
+    },
   };
 }

@@ -30,6 +30,8 @@ export async function openS3Store({
     forcePathStyle: true,
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Failures reach our own log; the SDK would also print them.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: {
       connectionTimeout: 10 * SECOND,
       socketTimeout: 2 * MINUTE,
