@@ -32,6 +32,12 @@ describe('files', () => {
     expect(await files.size(path)).toBe(16);
   });
 
+  test('refuses text that is not UTF-8, but not an empty file', async () => {
+    const latin1 = newFile('course.json', Buffer.from('Größe', 'latin1'));
+    await expect(files.readText(latin1)).rejects.toThrow();
+    expect(await files.readText(newFile('empty.json'))).toBe('');
+  });
+
   test('takes a missing file or folder calmly', async () => {
     const missing = `${caches}/missing`;
     expect(await files.size(missing)).toBeNull();

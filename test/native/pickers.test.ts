@@ -90,6 +90,7 @@ describe('documents', () => {
     ]);
     const [picked] = await pickers.fromDocuments({ multiple: true });
     expect(picked).toMatchObject({ name: NAME, bytes: told.size });
+    expect(String.fromCharCode(...(await picked.readStart(3)))).toBe('man');
     expect(await contentOf(picked)).toBe('manual');
     expect(RNDocumentPicker.pick.mock.calls[0][0]).toMatchObject({
       mode: 'import',

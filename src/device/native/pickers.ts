@@ -11,19 +11,21 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { PickedFile, Pickers } from '../pickers';
-import { files } from './files';
+import { files, readRange } from './files';
 import { toPath } from './fileUris';
 
-type Source = Pick<PickedFile, 'saveTo' | 'discard'>;
+type Source = Omit<PickedFile, 'name' | 'bytes'>;
 
 /** A copy that the system made for this app, which is ours to move or remove. */
 const ownCopy = (uri: string): Source => ({
+  readStart: length => files.readBytes(toPath(uri), 0, length),
   saveTo: path => files.move(toPath(uri), path),
   discard: () => files.remove(toPath(uri)),
 });
 
 /** Another app's file, which Android lets us read through its content URI. */
 const borrowed = (uri: string): Source => ({
+  readStart: length => readRange(uri, 0, length),
   saveTo: path => copyFile(uri, path),
   discard: async () => {},
 });

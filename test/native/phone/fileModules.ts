@@ -5,6 +5,12 @@ import { caches, documents, emitterMethods, onIos } from './sandbox';
 
 const fromBase64 = text => Buffer.from(text, 'base64');
 
+/** Only copyFile and read take a content URI. Here its last part is the file's path. */
+function resolved(file) {
+  const [, id] = file.match(/^content:\/\/.*\/(.*)/) ?? [];
+  return id ? decodeURIComponent(id) : file;
+}
+
 function entryAt(path) {
   const stats = fs.statSync(path);
   return { path, size: stats.size, type: stats.isDirectory() ? '1' : '0' };
@@ -31,19 +37,16 @@ export const ReactNativeFs = {
       .map(name => ({ name, ...entryAt(`${folder}/${name}`) })),
   mkdir: async folder => fs.mkdirSync(folder, { recursive: true }),
   unlink: async path => fs.rmSync(path, { recursive: true }),
-  // The only method that reads a content URI.
   async copyFile(from, to) {
     refuseToReplaceOnIos(to);
-    const [, id] = from.match(/^content:\/\/.*\/(.*)/) ?? [];
-    fs.copyFileSync(id ? decodeURIComponent(id) : from, to);
+    fs.copyFileSync(resolved(from), to);
   },
   async moveFile(from, to) {
     refuseToReplaceOnIos(to);
     fs.renameSync(from, to);
   },
-  readFile: async path => fs.readFileSync(path, 'base64'),
   async read(path, length, position) {
-    const rest = fs.readFileSync(path).subarray(position);
+    const rest = fs.readFileSync(resolved(path)).subarray(position);
     if (!onIos && length > 0 && rest.length === 0) {
       throw new Error('length=-1');
     }

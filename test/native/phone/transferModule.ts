@@ -1,6 +1,7 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { DeviceEventEmitter } from 'react-native';
-import { caches, emitterMethods } from './sandbox';
+import { caches, emitterMethods, onIos } from './sandbox';
 
 const running = new Map();
 
@@ -35,6 +36,13 @@ export const ReactNativeBlobUtil = {
   getConstants: () => ({ CacheDir: caches }),
   stat: (path, reply) => reply(null, { size: statSync(path).size }),
   unlink: (_path, reply) => reply(null),
+  async readFile(path) {
+    const bytes = readFileSync(path);
+    if (isUtf8(bytes)) {
+      return bytes.toString();
+    }
+    return onIos ? undefined : Promise.reject(new Error('Input length = 1'));
+  },
   slice: async (from, to, start, end) =>
     writeFileSync(to, readFileSync(from).subarray(start, end)),
   fetchBlob(...request) {
