@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
-import { createStage } from '../../course/create';
+import { requireWithinLimit } from '../../course/limits';
 import type { Stage } from '../../course/types';
+import { useAttempt } from '../../hooks/common/useErrors';
 import { useStageListEdits } from '../../hooks/course/useStages';
 import type { LessonRef } from '../../storage/courses/lessons';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { AddStageSheet } from '../templates/AddStageSheet';
 
 interface AddStageTileProps {
   lesson: LessonRef;
@@ -20,23 +23,40 @@ export function AddStageTile({ lesson, stageCount }: AddStageTileProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const edits = useStageListEdits(lesson);
-  const defaultTitle = t('course.stage.numbered', { number: stageCount + 1 });
-  const add = (stage: Stage) =>
+  const attempt = useAttempt();
+  const [step, setStep] = useState<'closed' | 'open' | 'saving'>('closed');
+  const open = () => {
+    requireWithinLimit('stages', stageCount + 1);
+    setStep('open');
+  };
+  const add = (stage: Stage) => {
+    setStep('saving');
     edits.add(
       { stage },
       {
-        onSuccess: () =>
-          navigation.navigate('StageEditor', { ...lesson, stageId: stage.id }),
+        onError: () => setStep('open'),
+        onSuccess() {
+          setStep('closed');
+          navigation.navigate('StageEditor', { ...lesson, stageId: stage.id });
+        },
       },
     );
+  };
   return (
-    <Touchable
-      onPress={() => add(createStage({ title: defaultTitle }))}
-      style={styles.tile}
-    >
-      <Plus size={24} color={colors.white} />
-      <AppText weight="bold">{t('course.stage.add')}</AppText>
-    </Touchable>
+    <>
+      <Touchable onPress={() => attempt(open)} style={styles.tile}>
+        <Plus size={24} color={colors.white} />
+        <AppText weight="bold">{t('course.stage.add')}</AppText>
+      </Touchable>
+      {step !== 'closed' && (
+        <AddStageSheet
+          defaultTitle={t('course.stage.numbered', { number: stageCount + 1 })}
+          isSaving={step === 'saving'}
+          onCreate={add}
+          onClose={() => setStep('closed')}
+        />
+      )}
+    </>
   );
 }
 

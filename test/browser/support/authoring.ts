@@ -21,7 +21,7 @@ export async function addLesson(page, title) {
 
 /** From a lesson to the editor. */
 export async function addBlankStage(page) {
-  await tap(page, 'Add stage');
+  await tap(page, 'Add stage', /^Blank stage/);
   await expect(button(page, 'Add text')).toBeVisible();
 }
 
