@@ -42,9 +42,11 @@ interface RowFormat<Fields> {
 }
 
 const line = text(PLAN_LIMITS.row);
-const choice = record<Choice>({ text: line, feedback: text(PLAN_LIMITS.note) });
-const wrongAnswer = choice.keys({
-  text: line.invalid(Joi.ref('rightAnswer.text', { ancestor: 3 })).required(),
+const feedback = text(PLAN_LIMITS.note);
+const choice = record<Choice>({ text: line, feedback });
+const wrongAnswer = record<Choice>({
+  text: line.invalid(Joi.ref('rightAnswer.text', { ancestor: 3 })),
+  feedback,
 });
 const answers = TEMPLATES.question.rows;
 
