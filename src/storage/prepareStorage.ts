@@ -1,8 +1,10 @@
 import { SAMPLES } from '../config/samples';
 import { parseCourse } from '../course/format/parseCourse';
 import type { Database } from '../device/database';
-import type { Device } from '../device/Device';
 import { discardUnfinishedCourses, writeCourse } from './courses/writeCourse';
+import { removeUnusedMedia, type Storage } from './media/cleanUp';
+import { foldersOf } from './media/folders';
+import { failInterruptedImports } from './media/shelf';
 import { migrate } from './migrations';
 
 async function installSamples(database: Database): Promise<void> {
@@ -24,10 +26,13 @@ async function installSamples(database: Database): Promise<void> {
 }
 
 /** Runs once at launch, before any screen reads storage. */
-export async function prepareStorage({
-  database,
-}: Pick<Device, 'database'>): Promise<void> {
+export async function prepareStorage(storage: Storage): Promise<void> {
+  const { database, files } = storage;
+  // Leftovers go first, since on a full disk they hold the room that the next steps need.
+  await files.remove(foldersOf(files).scratch);
   await migrate(database);
   await discardUnfinishedCourses(database);
+  await removeUnusedMedia(storage);
+  await failInterruptedImports(database);
   await installSamples(database);
 }

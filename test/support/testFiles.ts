@@ -42,8 +42,7 @@ export function createTestFiles() {
           : [];
       });
     },
-    makeFolder: async folder =>
-      void (await fs.mkdir(folder, { recursive: true })),
+    makeFolder: folder => fs.mkdir(folder, { recursive: true }),
     copy: (from, to) => fs.copyFile(from, to),
     move: (from, to) => fs.rename(from, to),
     remove: path => fs.rm(path, { recursive: true, force: true }),

@@ -63,7 +63,9 @@ export function browserFiles(): Files {
     cacheFolder: '/cache',
     size,
     list: folder => list(folder).catch(ifMissing([])),
-    makeFolder: async folder => void (await folderHandle(folder, true)),
+    async makeFolder(folder) {
+      await folderHandle(folder, true);
+    },
     async copy(from, to) {
       const file = await openFile(from);
       await remove(to);

@@ -31,11 +31,9 @@ const fileWorker = {
     write(path, null, new TextEncoder().encode(text)),
   async sha256(path: string) {
     const hash = await createSHA256();
-    await (
-      await openFile(path)
-    )
-      .stream()
-      .pipeTo(new WritableStream({ write: chunk => void hash.update(chunk) }));
+    for await (const chunk of (await openFile(path)).stream()) {
+      hash.update(chunk);
+    }
     return hash.digest();
   },
 };

@@ -1,5 +1,8 @@
-import type { OnProgress } from '../../course/pacing';
+import { parseCourse } from '../../course/format/parseCourse';
+import { MAX_COURSE_BYTES, MEGABYTE } from '../../course/limits';
+import { createPacer, type OnProgress } from '../../course/pacing';
 import type { Course } from '../../course/types';
+import { UserError } from '../../course/UserError';
 import type { Files } from '../../device/files';
 
 /** Adds the course's JSON to the end of a file a lesson at a time, so that nothing stalls. */
@@ -21,4 +24,41 @@ export async function appendCourseJson(
     onProgress?.((index + 1) / lessons.length);
   }
   await files.appendText(path, ']}');
+}
+
+export function requireJsonWithinLimit(bytes: number): void {
+  if (bytes > MAX_COURSE_BYTES) {
+    throw new UserError('media.file.jsonTooLarge', {
+      limit: MAX_COURSE_BYTES / MEGABYTE,
+    });
+  }
+}
+
+function parseJson(text: string): unknown {
+  // Trimming drops a byte-order mark too.
+  const json = text.trimStart();
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new UserError(
+      json.startsWith('{') ? 'media.file.brokenJson' : 'rules.notACourse',
+    );
+  }
+}
+
+/** Reads and validates a course file. Its longest step is the one `JSON.parse`. */
+export async function readCourseJson(
+  files: Files,
+  path: string,
+  onProgress?: OnProgress,
+): Promise<Course> {
+  requireJsonWithinLimit((await files.size(path)) ?? 0);
+  const pace = createPacer();
+  const text = await files.readText(path).catch(() => {
+    throw new UserError('media.file.notUtf8');
+  });
+  await pace();
+  const document = parseJson(text);
+  await pace();
+  return parseCourse(document, onProgress);
 }
