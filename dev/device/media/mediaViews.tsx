@@ -5,7 +5,9 @@ import type {
   PdfViewProps,
   VideoViewProps,
 } from '../../../src/device/mediaViews';
+import { FramedPicture } from '../../../src/components/media/FramedPicture';
 import { useDevice } from '../../../src/hooks/common/useDevice';
+import { usePanZoom } from '../../../src/hooks/media/usePanZoom';
 import { paintPage, withPdf } from './pdf';
 
 const PAGE_SIDE = 2048;
@@ -17,9 +19,9 @@ const FILL = {
   objectFit: 'contain',
 } as const;
 
-function useSource(
+function useSource<Source>(
   key: unknown[],
-  load: () => Promise<string>,
+  load: () => Promise<Source>,
   onError: () => void,
 ) {
   const { data, isError } = useQuery({
@@ -52,18 +54,22 @@ export function BrowserVideoView({ path, onError, style }: VideoViewProps) {
   );
 }
 
+async function drawPage(path: string, page: number) {
+  const canvas = await withPdf(path, pdf => paintPage(pdf, page, PAGE_SIDE));
+  return { uri: canvas.toDataURL(), aspect: canvas.width / canvas.height };
+}
+
 export function BrowserPdfView({ path, page, onError, style }: PdfViewProps) {
-  const src = useSource(
-    [path, page],
-    () =>
-      withPdf(path, async pdf =>
-        (await paintPage(pdf, page, PAGE_SIDE)).toDataURL(),
-      ),
-    onError,
-  );
-  return (
-    <View style={style}>
-      <img src={src} alt="" style={FILL} />
-    </View>
+  const drawn = useSource([path, page], () => drawPage(path, page), onError);
+  const panZoom = usePanZoom(drawn?.aspect ?? 1, 'contain');
+  return drawn ? (
+    <FramedPicture
+      uri={drawn.uri}
+      label={`Page ${page}`}
+      panZoom={panZoom}
+      style={style}
+    />
+  ) : (
+    <View style={style} />
   );
 }

@@ -1,0 +1,47 @@
+import type { PickedFile } from '../../device/pickers';
+import {
+  admitFiles,
+  canResume,
+  readmit,
+  type Refusal,
+} from '../../storage/media/importMedia';
+import type { ShelfItem } from '../../storage/media/shelf';
+import { useDevice } from '../common/useDevice';
+import { useErrorText } from '../common/useErrors';
+import { useToast } from '../common/useToast';
+import { useCourseChanged, useCourseEdit } from '../course/useCourseData';
+
+/** Both actions end once the tiles say Processing. The rest goes on, whichever screen is open. */
+export function useMediaImport(courseId: string) {
+  const device = useDevice();
+  const courseChanged = useCourseChanged();
+  const toast = useToast();
+  const errorText = useErrorText();
+
+  function onSettled(refusal: Refusal | null) {
+    void courseChanged(courseId);
+    if (refusal) {
+      toast(`${refusal.fileName}: ${errorText(refusal.fault)}`, {
+        isError: true,
+      });
+    }
+  }
+
+  return {
+    /** Gives the files that got no tile. */
+    add: useCourseEdit(courseId, async (_, picked: PickedFile[]) => {
+      const { refusals, finish } = await admitFiles(device, courseId, picked);
+      void finish(onSettled);
+      return refusals;
+    }),
+    /** Gives false if the file has to be picked again. */
+    retry: useCourseEdit(courseId, async (_, item: ShelfItem) => {
+      const isAtHand = await canResume(device.files, item);
+      if (isAtHand) {
+        const { finish } = await readmit(device, item);
+        void finish(onSettled);
+      }
+      return isAtHand;
+    }),
+  };
+}
