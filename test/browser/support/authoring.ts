@@ -1,4 +1,4 @@
-import { button, heading, tap, type } from './screen';
+import { button, choose, heading, tap, type } from './screen';
 import { expect } from './test';
 
 /** From Home to the new course's details. */
@@ -31,4 +31,17 @@ export async function openNewStage(page, courseTitle = 'Valve Basics') {
   await addLesson(page);
   await tap(page, /^1 Lesson 1/);
   await addBlankStage(page);
+}
+
+/** From a lesson or the editor. Each answer is its text and its feedback; `right` counts from 1. */
+export async function addQuestion(page, question, answers, right) {
+  await tap(page, 'Add stage', /^Check question/);
+  await type(page, 'Question', question);
+  for (const [index, [answer, feedback]] of answers.entries()) {
+    await type(page, `Answer ${index + 1}`, answer);
+    await type(page, `Feedback ${index + 1}`, feedback);
+  }
+  await choose(page, String(right));
+  await tap(page, 'Done');
+  await expect(button(page, 'Add text')).toBeVisible();
 }
