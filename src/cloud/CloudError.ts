@@ -62,6 +62,20 @@ export function isTemporary(error: unknown): boolean {
   return failedWith(error, ...TEMPORARY);
 }
 
+/** Whether the server has judged the request itself, so that repeating it is of no use. */
+export function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof CloudError &&
+    !failedWith(error, ...TEMPORARY, 'cancelled', 'unauthorized')
+  );
+}
+
+export function requireNotCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new CloudError('cancelled');
+  }
+}
+
 /** For `catch`: turns these failures into null, and passes on any other. */
 export function tolerate(...codes: FailureCode[]): (error: unknown) => null {
   return error => {

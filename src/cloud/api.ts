@@ -95,13 +95,15 @@ export function createApi({
     call: <Body = void>(
       method: 'GET' | 'PUT' | 'POST' | 'DELETE',
       route: string,
-      options: CallOptions & { body?: object; headers?: Headers } = {},
+      options: CallOptions & { body?: object | string; headers?: Headers } = {},
     ) =>
       send<Body>(route, options, async ({ progressed, ...outgoing }) => {
         const { status, data, headers } = await axios<string>({
           ...outgoing,
           method,
-          data: options.body ?? null,
+          data: options.body,
+          // Left to itself, iOS gives up after a minute of silence.
+          timeout: options.patienceMs && 2 * options.patienceMs,
           responseType: 'text',
           validateStatus: null,
           onDownloadProgress: progressed,

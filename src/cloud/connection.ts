@@ -1,6 +1,7 @@
 import type { SignedIn, User } from '../course/api/account';
 import type { Device } from '../device/Device';
 import { createStore, type ReadableStore } from '../scene/store';
+import type { AccountCourse } from '../storage/cloud/AccountCourse';
 import { createApi, type Api, type ApiSetup } from './api';
 
 const SECRET_NAME = 'account';
@@ -105,4 +106,8 @@ export async function openConnection(
       state.update({ user: null, session: null });
     },
   };
+}
+
+export function keyOf({ user }: Session, courseId: string): AccountCourse {
+  return { accountId: user.id, courseId };
 }

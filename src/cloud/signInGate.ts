@@ -1,23 +1,20 @@
 import { CloudError, failedWith } from './CloudError';
 import type { Connection, Session } from './connection';
 
-export interface SignInGate {
+/** Stands between the user and whatever needs an account. */
+export function createSignInGate({ state }: Connection) {
+  const waiting: (() => void)[] = [];
+  let knowsOfSignOut = !state.get().session;
+
   /**
-   * Runs work that needs an account. Without one, or after a 401, it calls `openSignIn` and
-   * starts the work again once the user has signed in. Leaving Sign-in rejects as `cancelled`.
+   * Runs the work. Without a session, or after a 401, it calls `openSignIn` and starts the work
+   * again afterwards. It rejects as `cancelled` if nobody signs in, or somebody else does.
    */
-  pass<Result>(
+  async function pass<Result>(
     openSignIn: () => void,
     work: (session: Session) => Promise<Result>,
-  ): Promise<Result>;
-  /** The Sign-in screen calls this when it goes, whatever the outcome. */
-  signInClosed(): void;
-}
-
-export function createSignInGate({ state }: Connection): SignInGate {
-  const waiting: (() => void)[] = [];
-
-  const pass: SignInGate['pass'] = async (openSignIn, work) => {
+  ): Promise<Result> {
+    const asker = state.get().user;
     if (!state.get().session) {
       await new Promise<void>(resume => {
         waiting.push(resume);
@@ -25,7 +22,7 @@ export function createSignInGate({ state }: Connection): SignInGate {
       });
     }
     const { session } = state.get();
-    if (!session) {
+    if (!session || (asker && asker.id !== session.user.id)) {
       throw new CloudError('cancelled');
     }
     try {
@@ -36,10 +33,19 @@ export function createSignInGate({ state }: Connection): SignInGate {
       }
       throw error;
     }
-  };
+  }
 
   return {
     pass,
-    signInClosed: () => waiting.splice(0).forEach(resume => resume()),
+    /** Whether a 401 has ended the session, and the user has not seen Sign-in since. */
+    isSignInDue() {
+      const { user, session } = state.get();
+      return user !== null && !session && !knowsOfSignOut;
+    },
+    /** The Sign-in screen calls this when it goes, whatever the outcome. */
+    signInClosed() {
+      knowsOfSignOut = !state.get().session;
+      waiting.splice(0).forEach(resume => resume());
+    },
   };
 }

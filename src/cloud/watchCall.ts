@@ -1,4 +1,8 @@
-import { CloudError, type FailureCode } from './CloudError';
+import {
+  CloudError,
+  requireNotCancelled,
+  type FailureCode,
+} from './CloudError';
 
 const PATIENCE_MS = 30_000;
 
@@ -14,9 +18,7 @@ export async function watchCall<Result>(
   call: (watch: CallWatch) => Promise<Result>,
   patienceMs = PATIENCE_MS,
 ): Promise<Result> {
-  if (signals.some(({ aborted }) => aborted)) {
-    throw new CloudError('cancelled');
-  }
+  signals.forEach(requireNotCancelled);
   const controller = new AbortController();
   let endedBy: FailureCode | undefined;
   const end = (code: FailureCode) => () => {

@@ -1,6 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { exportResults } from '../../cloud/results';
+import { exportResults } from '../../cloud/results/authorResults';
 import { useNeedsConnection } from '../../hooks/account/useCloud';
 import { useCloudTask } from '../../hooks/account/useCloudTask';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { hardestStage } from '../../cloud/results';
+import { hardestStage } from '../../cloud/results/authorResults';
 import { colors, radii, space } from '../../config/theme';
 import type { StageFigures } from '../../course/api/results';
 import { AppText } from '../common/AppText';

@@ -6,6 +6,9 @@ import type { Task } from '../../cloud/Task';
 import { useShowError } from '../common/useErrors';
 import { useWithSession } from './useWithSession';
 
+/** The `onFailure` of a screen that shows the task's `error` itself. */
+export function shownInline(): void {}
+
 /**
  * Something that the user asks of the server, by way of Sign-in if need be. A failure shows as
  * a toast unless `onFailure` takes it. `progress` is null until the work reports some.
@@ -18,7 +21,12 @@ export function useCloudTask<Input = void, Result = void>(
   const showError = useShowError();
   const [progress, onProgress] = useState<number | null>(null);
   const controller = useRef<AbortController>(null);
-  const { mutate, isPending } = useMutation({
+  const {
+    mutate,
+    mutateAsync,
+    isPending,
+    error: failure,
+  } = useMutation({
     mutationFn(input: Input) {
       controller.current = new AbortController();
       const task = { signal: controller.current.signal, onProgress };
@@ -34,8 +42,10 @@ export function useCloudTask<Input = void, Result = void>(
   });
   return {
     start: mutate,
+    run: mutateAsync,
     cancel: () => controller.current?.abort(),
     isBusy: isPending,
     progress,
+    error: failedWith(failure, 'cancelled') ? null : failure,
   };
 }

@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
-import { fetchMoreRuns, fetchResults } from '../../cloud/results';
+import { fetchMoreRuns, fetchResults } from '../../cloud/results/authorResults';
 import type { Results, RunPage } from '../../course/api/results';
 import { useServerRead } from '../account/useServerQuery';
 

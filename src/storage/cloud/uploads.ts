@@ -16,10 +16,11 @@ export async function listUploadedAssetIds(
   return new Set(rows.map(({ id }) => id));
 }
 
+/** The server names a file's key only to the phone that uploads it. */
 export function markUploaded(
   key: AccountCourse,
   assetId: string,
-  remoteKey: string,
+  remoteKey: string | null = null,
 ): Statement {
   return [
     'INSERT OR REPLACE INTO uploads (course_id, account_id, asset_id, remote_key) VALUES (?, ?, ?, ?)',

@@ -5,19 +5,17 @@ export const cloud = [
     remote_version INTEGER,
     saved_revision INTEGER,
     backed_up_at TEXT,
-    requested_at TEXT,
+    wanted_revision INTEGER,
     conflict_version INTEGER,
     share TEXT,
     PRIMARY KEY (course_id, account_id)
   )`,
   `CREATE TABLE uploads (
-    course_id TEXT NOT NULL,
+    course_id TEXT NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
     account_id TEXT NOT NULL,
     asset_id TEXT NOT NULL,
-    remote_key TEXT NOT NULL,
-    PRIMARY KEY (course_id, account_id, asset_id),
-    FOREIGN KEY (course_id, account_id) REFERENCES backups (course_id, account_id)
-      ON DELETE CASCADE
+    remote_key TEXT,
+    PRIMARY KEY (course_id, account_id, asset_id)
   )`,
   `CREATE TABLE course_links (
     course_id TEXT PRIMARY KEY NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
@@ -33,11 +31,11 @@ export const cloud = [
   )`,
   // A report outlives its course, which a learner may delete before the phone is back online.
   `CREATE TABLE queued_reports (
-    run_id TEXT NOT NULL,
-    account_id TEXT NOT NULL,
     course_id TEXT NOT NULL,
+    account_id TEXT NOT NULL,
+    run_id TEXT NOT NULL,
     code TEXT NOT NULL,
     report TEXT NOT NULL,
-    PRIMARY KEY (run_id, account_id)
+    PRIMARY KEY (account_id, run_id)
   )`,
 ];

@@ -1,6 +1,6 @@
-import type { Results, RunPage, StageFigures } from '../course/api/results';
-import { outboxPath } from '../storage/packages/outbox';
-import type { Session } from './connection';
+import type { Results, RunPage, StageFigures } from '../../course/api/results';
+import { outboxPath } from '../../storage/packages/outbox';
+import type { Session } from '../connection';
 
 export function fetchResults({ api }: Session, courseId: string) {
   return api.call<Results>('GET', `/courses/${courseId}/results`);

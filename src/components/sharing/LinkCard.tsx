@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { colors, radii, space } from '../../config/theme';
+import { formatShareCode, type Share } from '../../course/api/sharing';
+import { AppText } from '../common/AppText';
+
+interface LinkCardProps {
+  share: Share;
+}
+
+// The three ways for a class to reach the course: scan it, type it or tap it.
+export function LinkCard({ share: { code, link } }: LinkCardProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('sharing.link.qr')}
+        style={styles.qr}
+      >
+        <QRCode value={link} size={104} color={colors.sheet} />
+      </View>
+      <View style={styles.words}>
+        <AppText size="caption" tone="secondary">
+          {t('sharing.link.code')}
+        </AppText>
+        <AppText selectable size="title" weight="bold" tone="accent">
+          {formatShareCode(code)}
+        </AppText>
+        <AppText selectable size="caption" tone="secondary">
+          {link}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.gap,
+    padding: space.gap,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  qr: {
+    padding: space.gap,
+    borderRadius: radii.field,
+    backgroundColor: colors.white,
+  },
+  words: { flex: 1, minWidth: 150, gap: space.hair },
+});

@@ -1,0 +1,94 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNeedsConnection } from '../../hooks/account/useCloud';
+import { useBackupState } from '../../hooks/sharing/useBackup';
+import type { Publishing } from '../../hooks/sharing/usePublishing';
+import { FailureBanner } from '../account/FailureBanner';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { SettingsSection } from '../settings/SettingsSection';
+import { LinkCard } from './LinkCard';
+
+interface LinkSectionProps {
+  courseId: string;
+  publishing: Publishing;
+  isMain: boolean;
+}
+
+export function LinkSection({
+  courseId,
+  publishing,
+  isMain,
+}: LinkSectionProps) {
+  const { t } = useTranslation();
+  const { record, linkStatus } = useBackupState(courseId);
+  const { publish, isBusy, error, send, stop } = publishing;
+  const needsConnection = useNeedsConnection();
+  const [isStopping, setStopping] = useState(false);
+  const share = record?.share;
+  const mainVariant = isMain ? 'primary' : 'secondary';
+  const hasChanges = linkStatus === 'changed';
+
+  return (
+    <SettingsSection title={t('sharing.link.heading')}>
+      {share ? (
+        <LinkCard share={share} />
+      ) : (
+        <AppText size="small" tone="secondary">
+          {t('sharing.link.why')}
+        </AppText>
+      )}
+      <FailureBanner error={error} />
+      {hasChanges && (
+        <>
+          <AppText size="small" tone="accent">
+            {t('sharing.link.unpublished')}
+          </AppText>
+          <Button
+            variant={mainVariant}
+            icon={Upload}
+            label={t('sharing.link.publish')}
+            busy={isBusy}
+            onPress={publish}
+            {...needsConnection}
+          />
+        </>
+      )}
+      <ButtonRow>
+        <Button
+          variant={hasChanges ? 'secondary' : mainVariant}
+          icon={Share2}
+          label={t('sharing.link.share')}
+          busy={isBusy && !hasChanges}
+          onPress={share ? () => send(share) : publish}
+          {...needsConnection}
+        />
+        {share && (
+          <Button
+            label={t('sharing.link.stop')}
+            disabled={isBusy}
+            onPress={() => setStopping(true)}
+            {...needsConnection}
+          />
+        )}
+      </ButtonRow>
+      {isStopping && (
+        <ConfirmDialog
+          title={t('sharing.link.stopQuestion')}
+          message={t('sharing.link.stopWarning')}
+          confirmLabel={t('sharing.link.stop')}
+          destructive
+          busy={stop.isBusy}
+          onConfirm={() =>
+            stop.start(undefined, { onSuccess: () => setStopping(false) })
+          }
+          onClose={() => setStopping(false)}
+        />
+      )}
+    </SettingsSection>
+  );
+}
