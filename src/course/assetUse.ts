@@ -1,6 +1,6 @@
 import type { Alignment, Course, Stage } from './types';
 
-export function stageAssetIds(stage: Stage): string[] {
+export function stageAssetIds(stage: Pick<Stage, 'elements'>): string[] {
   return [...new Set(stage.elements.flatMap(({ assetId }) => assetId ?? []))];
 }
 

@@ -6,7 +6,7 @@ import type { Transform, Vec3 } from './types';
 export type MarkPoints = readonly [Vec3, Vec3];
 
 export interface Nudge {
-  /** Metres along the stage's own axes. */
+  /** Metres to the user's right, upwards, and towards them. */
   move?: Vec3;
   /** Degrees, anticlockwise from above. */
   turn?: number;
@@ -33,11 +33,17 @@ export function anchorBetween([first, second]: MarkPoints): Transform {
   return level(mix(first, second, 0.5), toDegrees(Math.atan2(-z, x)));
 }
 
+/** `gaze` is the way the user looks, in stage space, so that "left" is their left from any side. */
 export function nudgeAnchor(
   { position, rotation: [, heading] }: Transform,
   { move = [0, 0, 0], turn = 0 }: Nudge,
+  gaze: Vec3 = [0, 0, -1],
 ): Transform {
-  return level(add(position, turnedAboutY(move, heading)), heading + turn);
+  const facing = toDegrees(Math.atan2(-gaze[0], -gaze[2]));
+  return level(
+    add(position, turnedAboutY(move, heading + facing)),
+    heading + turn,
+  );
 }
 
 function requireSideBySide(

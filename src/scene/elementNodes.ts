@@ -136,3 +136,10 @@ export function elementNode(
     glideFrom: null,
   };
 }
+
+export function animationOf(
+  { animation, animLoop }: StageElement,
+  run: number,
+): SceneNode['animation'] {
+  return animation === 'none' ? null : { kind: animation, loop: animLoop, run };
+}

@@ -2,6 +2,7 @@ import { colors } from '../config/theme';
 import { createElement } from '../course/create';
 import type { StageElement } from '../course/types';
 import { elementNode } from './elementNodes';
+import { bearingTo, isInView, type Eye } from './eye';
 import { boundsOf, centerOf, IDENTITY, multiply, ORIGIN } from './space';
 import type { SceneNode, Transform, Vec3 } from './types';
 
@@ -10,6 +11,7 @@ import type { SceneNode, Transform, Vec3 } from './types';
 const FLOOR_HALF_WIDTH = 0.8;
 const FLOOR_SQUARES = 8;
 const OUTLINE_MARGIN = 0.012;
+const HINT_ID = 'hint';
 
 function lineNode(
   id: string,
@@ -107,9 +109,23 @@ export function hintNode(target: SceneNode): SceneNode {
   const bounds = boundsOf([target]);
   const [x] = centerOf(bounds);
   const arrow = markerNode(
-    'hint',
+    HINT_ID,
     [x, bounds.max[1] + 0.05, bounds.max[2] + 0.03],
     { shape: 'arrow', scale: 0.5, color: colors.right },
   );
   return { ...arrow, animation: { kind: 'bob', loop: true, run: 0 } };
+}
+
+/** Which way to turn to find the hint or, without one, any of the stage. Null if it is in view. */
+export function bearingToContent(
+  eye: Eye,
+  nodes: readonly SceneNode[],
+): number | null {
+  const hints = nodes.filter(({ id }) => id === HINT_ID);
+  const sought =
+    hints.length > 0 ? hints : nodes.filter(({ opacity }) => opacity > 0);
+  const isFound =
+    sought.length === 0 ||
+    sought.some(({ transform }) => isInView(eye, transform.position));
+  return isFound ? null : bearingTo(eye, centerOf(boundsOf(sought)));
 }

@@ -1,11 +1,12 @@
 import { clamp } from '../course/limits';
-import { previewEye } from './eye';
+import { previewEye, project } from './eye';
 import {
   boxAround,
   centerOf,
   combineRotations,
   cornersOf,
   IDENTITY,
+  matrixOf,
   mix,
   rotationMatrix,
   subtract,
@@ -122,4 +123,24 @@ export function previewRoot(
     rotation,
     scale: 1,
   };
+}
+
+/** Whether all of the solids can be seen in the part of the preview that no control covers. */
+export function isFramed(
+  solids: readonly Solid[],
+  root: Transform,
+  viewport: Viewport,
+): boolean {
+  const { width, height, top, right, bottom } = viewport;
+  const matrix = matrixOf(root);
+  return solids.flatMap(cornersOf).every(corner => {
+    const seen = project(previewEye(viewport), transformed(corner, matrix));
+    return (
+      seen &&
+      seen.x >= 0 &&
+      seen.x <= width - right &&
+      seen.y >= top &&
+      seen.y <= height - bottom
+    );
+  });
 }

@@ -1,7 +1,7 @@
 import { createElement, createStage, createTrigger } from '../create';
 import { MAX_LENGTH } from '../limits';
 import { fitsLength } from '../text';
-import { ACTION_TARGETS, eventsFor } from '../triggerRules';
+import { referenceFault, withoutSpareFields } from '../triggerRules';
 import {
   ELEMENT_KINDS,
   type Stage,
@@ -61,34 +61,11 @@ function parseTrigger(
   place: Place,
 ): Trigger {
   const trigger = createTrigger(checkFields(triggerSchema, input, place));
-  const ownerExists =
-    trigger.ownerType === 'stage'
-      ? trigger.ownerId === stageId
-      : elements.some(({ id }) => id === trigger.ownerId);
-  if (!ownerExists) {
-    throw new CourseFault(place, 'rules.fault.unknownOwner');
+  const fault = referenceFault({ id: stageId, elements }, trigger);
+  if (fault) {
+    throw new CourseFault(place, fault, { action: trigger.action });
   }
-  if (!eventsFor(trigger.ownerType).includes(trigger.event)) {
-    throw new CourseFault(place, 'rules.fault.stageOwnsTap');
-  }
-  const rule = ACTION_TARGETS[trigger.action];
-  if (rule.target === 'none') {
-    return { ...trigger, targetId: null };
-  }
-  if (trigger.targetId === null) {
-    throw new CourseFault(place, 'rules.fault.required', { field: 'targetId' });
-  }
-  if (
-    rule.target === 'element' &&
-    !elements.some(
-      element => element.id === trigger.targetId && rule.suits(element),
-    )
-  ) {
-    throw new CourseFault(place, 'rules.fault.unsuitableTarget', {
-      action: trigger.action,
-    });
-  }
-  return trigger;
+  return withoutSpareFields(trigger);
 }
 
 /** Validates one stage and fills in its defaults. Throws a CourseFault. */

@@ -56,10 +56,14 @@ function setInfo(
   ];
 }
 
+/** Statements that commit with the course's info, or not at all. */
+type Alongside = (courseId: string) => Statement[];
+
 /** Resolves to the new course's id. */
 export async function addCourse(
   database: Database,
   info: CourseInfo,
+  alongside: Alongside = () => [],
 ): Promise<string> {
   const courseId = newId();
   await editCourse(database, courseId, [
@@ -68,6 +72,7 @@ export async function addCourse(
       [courseId, new Date().toISOString()],
     ],
     setInfo(courseId, info),
+    ...alongside(courseId),
   ]);
   return courseId;
 }
@@ -76,8 +81,12 @@ export async function saveCourseInfo(
   database: Database,
   courseId: string,
   info: CourseInfo,
+  alongside: Alongside = () => [],
 ): Promise<void> {
-  await editCourse(database, courseId, [setInfo(courseId, info)]);
+  await editCourse(database, courseId, [
+    setInfo(courseId, info),
+    ...alongside(courseId),
+  ]);
 }
 
 export function deleteCourse(

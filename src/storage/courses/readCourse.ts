@@ -42,6 +42,18 @@ async function readLessons(
   return lessons;
 }
 
+/** The shelf items whose files exist. */
+export function listAssets(
+  database: Database,
+  courseId: string,
+): Promise<Asset[]> {
+  return database.query(
+    `SELECT id, kind, file_name AS fileName, mime, bytes, sha256, created_at AS createdAt
+     FROM assets WHERE course_id = ? AND status = 'local' ORDER BY rowid`,
+    [courseId],
+  );
+}
+
 /** The whole course with its whole shelf, as it stood at one revision. */
 export async function readCourse(
   database: Database,
@@ -50,11 +62,7 @@ export async function readCourse(
 ): Promise<CourseSnapshot> {
   const summary = await getCourse(database, courseId);
   const lessons = await readLessons(database, courseId, onProgress);
-  const assets = await database.query<Asset>(
-    `SELECT id, kind, file_name AS fileName, mime, bytes, sha256, created_at AS createdAt
-     FROM assets WHERE course_id = ? AND status = 'local' ORDER BY rowid`,
-    [courseId],
-  );
+  const assets = await listAssets(database, courseId);
   // Lessons are read one by one, so an edit in between could leave a stage out or in twice.
   const { revision } = await getCourse(database, courseId);
   return revision === summary.revision

@@ -2,9 +2,10 @@ import type { Database, Statement } from '../../device/database';
 import { courses } from './001-courses';
 import { media } from './002-media';
 import { cloud } from './003-cloud';
+import { progress } from './004-progress';
 
 // Append only: a migration that has been released never changes.
-const MIGRATIONS = [courses, media, cloud];
+const MIGRATIONS = [courses, media, cloud, progress];
 
 export async function migrate(database: Database): Promise<void> {
   await database.batch([
