@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import type { PermissionName, Permissions } from '../../src/device/permissions';
 import { isSwitchedOn, watchSwitches } from '../preview/phoneSwitches';
 import { SwitchPanel } from '../preview/SwitchPanel';
+import { setInForeground } from './foreground';
 
 const statusOf = async (name: PermissionName) =>
   isSwitchedOn(name) ? 'granted' : 'denied';
@@ -24,6 +25,14 @@ async function openSettings(): Promise<void> {
 
 export function browserPermissions(): Permissions {
   // On a phone, a permission changes in Settings, from which the app then returns to the foreground.
-  watchSwitches(() => document.dispatchEvent(new Event('visibilitychange')));
+  const permitted = () => `${isSwitchedOn('camera')} ${isSwitchedOn('photos')}`;
+  let known = permitted();
+  watchSwitches(() => {
+    if (permitted() !== known) {
+      known = permitted();
+      setInForeground(false);
+      setTimeout(() => setInForeground(true));
+    }
+  });
   return { check: statusOf, request: statusOf, openSettings };
 }

@@ -8,16 +8,27 @@ import { Overlay } from './Overlay';
 interface DialogProps {
   title: string;
   message?: string;
+  /** Above the title, which is then centred. */
+  picture?: ReactNode;
+  ignoresOutsideTaps?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 // A question in the middle of the screen. It is open for as long as it is rendered.
-export function Dialog({ title, message, onClose, children }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  picture,
+  ignoresOutsideTaps,
+  onClose,
+  children,
+}: DialogProps) {
   return (
     <Overlay
       label={title}
       onDismiss={onClose}
+      ignoresOutsideTaps={ignoresOutsideTaps}
       placement={styles.placement}
       panelStyle={styles.panel}
     >
@@ -25,8 +36,13 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Heading>{title}</Heading>
-        {message ? <AppText tone="secondary">{message}</AppText> : null}
+        {picture}
+        <Heading centered={!!picture}>{title}</Heading>
+        {message ? (
+          <AppText tone="secondary" centered={!!picture}>
+            {message}
+          </AppText>
+        ) : null}
         {children}
       </ScrollView>
     </Overlay>

@@ -17,6 +17,7 @@ interface OverlayProps {
   label: string;
   /** Called for Back, swipe-back and a tap beside the panel. */
   onDismiss(): void;
+  ignoresOutsideTaps?: boolean;
   placement: StyleProp<ViewStyle>;
   panelStyle: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -32,6 +33,7 @@ export function Overlay(props: OverlayProps) {
 function Panel({
   label,
   onDismiss,
+  ignoresOutsideTaps,
   placement,
   panelStyle,
   children,
@@ -45,7 +47,7 @@ function Panel({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={ignoresOutsideTaps ? undefined : onDismiss}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

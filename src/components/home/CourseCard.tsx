@@ -7,6 +7,7 @@ import type { CourseSummary } from '../../storage/courses/courses';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { CourseCover } from '../course/CourseCover';
+import { PlayedShare } from './PlayedShare';
 
 interface CourseCardProps {
   course: CourseSummary;
@@ -47,6 +48,8 @@ export function CourseCard({ course, onDuplicate }: CourseCardProps) {
           />
         )
       }
-    />
+    >
+      <PlayedShare courseId={course.id} />
+    </Card>
   );
 }

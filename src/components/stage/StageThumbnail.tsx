@@ -13,7 +13,7 @@ interface StageThumbnailProps {
 
 // A picture of a stage as it starts, which fills its parent.
 export function StageThumbnail({ courseId, stage }: StageThumbnailProps) {
-  const materials = useMaterials(courseId, stage);
+  const materials = useMaterials(courseId, stage, 'thumbnail');
   const nodes = useMemo(
     () => stage.elements.map(element => elementNode(element, materials)),
     [stage.elements, materials],

@@ -1,13 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserError, type Translate } from '../../course/UserError';
+import { isDiskFull } from '../../storage/diskSpace';
 import { useDevice } from './useDevice';
 import { useStableCallback } from './useStableCallback';
 import { useToast } from './useToast';
-
-// How SQLite, Android, iOS and browsers word it. Their libraries give no common code.
-const DISK_FULL =
-  /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
 
 /** `t` for keys that are only known at run time. */
 export function useTranslate(): Translate {
@@ -23,7 +20,7 @@ export function useErrorText(): (error: unknown) => string {
         return error.describe(translate);
       }
       return translate(
-        DISK_FULL.test(String(error)) ? 'common.diskFull' : 'common.unexpected',
+        isDiskFull(error) ? 'common.diskFull' : 'common.unexpected',
       );
     },
     [translate],

@@ -1,4 +1,10 @@
-import { createContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
 import { useProvided } from './useProvided';
 import { useStableCallback } from './useStableCallback';
 
@@ -15,6 +21,13 @@ interface OverlayRegistry {
 }
 
 export const OverlayContext = createContext<OverlayRegistry | null>(null);
+
+export const CoveredContext = createContext(false);
+
+/** Whether a sheet or dialog lies over the screen. */
+export function useIsCovered(): boolean {
+  return use(CoveredContext);
+}
 
 /** While `onBack` is given, Back and swipe-back call it instead of leaving; `content` covers the screen. */
 export function useOverlayLayer(
