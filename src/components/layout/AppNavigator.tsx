@@ -3,10 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { Routes } from '../../config/routes';
 import { colors } from '../../config/theme';
+import { CloudProvider } from '../account/CloudProvider';
+import { SignInScreen } from '../account/SignInScreen';
 import { CourseDetailScreen } from '../course/CourseDetailScreen';
 import { CourseInfoScreen } from '../course/CourseInfoScreen';
+import { StageEditorScreen } from '../editor/StageEditorScreen';
+import { GenerateScreen } from '../generate/GenerateScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { LessonScreen } from '../lesson/LessonScreen';
+import { PlayerScreen } from '../player/PlayerScreen';
+import { ResultsScreen } from '../results/ResultsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { OverlayHost } from './OverlayHost';
 import { RouteFrame } from './RouteFrame';
@@ -18,6 +24,9 @@ const theme = {
   colors: { ...DarkTheme.colors, background: colors.sheet },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would take over dragging in the stage.
+const STAGE_SCREEN = { fullScreenGestureEnabled: false };
+
 const frameRoute = ({ children }: { children: ReactNode }) => (
   <RouteFrame>{children}</RouteFrame>
 );
@@ -27,22 +36,40 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-          screenLayout={frameRoute}
-        >
-          <Stack.Screen name="Home" component={HomeScreen} />
-          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-          <Stack.Screen
-            name="CourseInfo"
-            getComponent={() => CourseInfoScreen}
-          />
-          <Stack.Screen
-            name="CourseDetail"
-            getComponent={() => CourseDetailScreen}
-          />
-          <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
-        </Stack.Navigator>
+        <CloudProvider>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              animation: 'slide_from_right',
+            }}
+            screenLayout={frameRoute}
+          >
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen
+              name="CourseInfo"
+              getComponent={() => CourseInfoScreen}
+            />
+            <Stack.Screen
+              name="CourseDetail"
+              getComponent={() => CourseDetailScreen}
+            />
+            <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+            <Stack.Screen
+              name="StageEditor"
+              getComponent={() => StageEditorScreen}
+              options={STAGE_SCREEN}
+            />
+            <Stack.Screen
+              name="Player"
+              getComponent={() => PlayerScreen}
+              options={STAGE_SCREEN}
+            />
+            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+            <Stack.Screen name="Generate" getComponent={() => GenerateScreen} />
+            <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
+          </Stack.Navigator>
+        </CloudProvider>
       </OverlayHost>
     </NavigationContainer>
   );

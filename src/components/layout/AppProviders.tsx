@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../../device/Device';
 import { DeviceContext } from '../../hooks/common/useDevice';
 import { i18n } from '../../i18n';
+import { AutosaveHost } from './AutosaveHost';
 import { CrashBoundary } from './CrashBoundary';
 import { ToastHost } from './ToastHost';
 
@@ -39,7 +40,9 @@ export function AppProviders({ device, children }: AppProvidersProps) {
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
               <CrashBoundary>
-                <ToastHost>{children}</ToastHost>
+                <ToastHost>
+                  <AutosaveHost>{children}</AutosaveHost>
+                </ToastHost>
               </CrashBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>

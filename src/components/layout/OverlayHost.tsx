@@ -2,7 +2,9 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/common/useDevice';
 import {
+  CoveredContext,
   OverlayContext,
+  useIsCovered,
   type OverlayLayer,
 } from '../../hooks/common/useOverlays';
 
@@ -37,6 +39,7 @@ export function OverlayHost({
   );
 
   const panels = layers.filter(({ content }) => content !== null);
+  const isCovered = useIsCovered() || panels.length > 0;
   const goBack = (panels.at(-1) ?? layers.at(-1))?.onBack;
   useEffect(
     () => (goBack && isOnTop ? backButton.capture(goBack) : undefined),
@@ -50,7 +53,7 @@ export function OverlayHost({
         collapsable={false}
         style={styles.beneath}
       >
-        {children}
+        <CoveredContext value={isCovered}>{children}</CoveredContext>
       </View>
       {panels.map((panel, index) => (
         <View
