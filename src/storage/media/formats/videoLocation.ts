@@ -39,8 +39,9 @@ async function trackType(file: RangedFile, track: Box): Promise<string> {
 async function blankWithin(file: RangedFile, parent: Span): Promise<void> {
   for (const box of await listBoxes(file, parent)) {
     if (box.end > parent.end) {
-      // Some cameras add a trailer, which only looks like a box.
+      // Some cameras add their log as a trailer, which only looks like a box.
       requireIntact(!NEEDED_BOXES.includes(box.type));
+      await zero(file, { start: box.start, end: parent.end });
     } else if (TAG_BOXES.includes(box.type)) {
       await blank(file, box);
     } else if (
