@@ -29,8 +29,17 @@ export function TemplateSheet({
 }: TemplateSheetProps) {
   const { t } = useTranslation();
   const { asks, rows: limits } = TEMPLATES[kind];
-  const { control, rows, addRow, checkRow, focusNext, submit, isDirty } =
-    useTemplateForm(kind, onCreate);
+  const {
+    control,
+    rows,
+    addRow,
+    checkRow,
+    focusNext,
+    submit,
+    isDirty,
+    lacksChoice,
+  } = useTemplateForm(kind, onCreate);
+  const choice = asks.includes('form') ? 'partToTap' : 'rightAnswer';
   return (
     <Sheet
       title={t(`templates.${kind}.name`)}
@@ -38,8 +47,10 @@ export function TemplateSheet({
       onClose={onClose}
       footer={
         <>
-          {asks.includes('isChosen') && rows.length > 1 && (
-            <ChosenRowChips kind={kind} control={control} count={rows.length} />
+          {lacksChoice && (
+            <AppText role="alert" size="small" tone="wrong" centered>
+              {t(`templates.${choice}.missing`)}
+            </AppText>
           )}
           <Button
             variant="primary"
@@ -78,6 +89,13 @@ export function TemplateSheet({
           icon={Plus}
           label={t(`templates.${kind}.addRow`)}
           onPress={addRow}
+        />
+      )}
+      {asks.includes('isChosen') && rows.length > 1 && (
+        <ChosenRowChips
+          label={t(`templates.${choice}.label`)}
+          control={control}
+          count={rows.length}
         />
       )}
       <FormTextField

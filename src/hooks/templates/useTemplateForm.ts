@@ -60,6 +60,7 @@ export function useTemplateForm(
     rows,
     focusNext,
     isDirty: formState.isDirty,
+    lacksChoice: formState.errors.chosen !== undefined,
     addRow: () => append(emptyRow(rows.length)),
     checkRow: (index: number) => checkRow(kind, getValues(), index),
     submit: handleSubmit(values =>
