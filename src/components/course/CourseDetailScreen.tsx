@@ -5,15 +5,19 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../config/routes';
 import { colors, radii, sizes, space } from '../../config/theme';
+import { useSignInWhenDue } from '../../hooks/account/useSignInWhenDue';
 import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useCourse } from '../../hooks/course/useCourses';
 import { useLessons } from '../../hooks/course/useLessons';
+import { useCourseLink } from '../../hooks/sharing/useSharedCourse';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { Loaded } from '../common/Loaded';
 import { LoadedScreen } from '../layout/LoadedScreen';
 import { Screen } from '../layout/Screen';
+import { AuthorActions } from '../sharing/AuthorActions';
+import { LearnerActions } from '../sharing/LearnerActions';
 import { CourseCover } from './CourseCover';
 import { CourseHeaderActions } from './CourseHeaderActions';
 import { LessonList } from './LessonList';
@@ -29,6 +33,8 @@ export function CourseDetailScreen({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const lessons = useLessons(courseId);
   const hasStages = lessons.data?.some(({ stageCount }) => stageCount > 0);
+  const link = useCourseLink(courseId);
+  useSignInWhenDue();
 
   return (
     <LoadedScreen query={useCourse(courseId)}>
@@ -55,6 +61,8 @@ export function CourseDetailScreen({
                 disabled={!hasStages}
                 onPress={() => navigation.navigate('Player', { courseId })}
               />
+              {course.access === 'own' && <AuthorActions course={course} />}
+              {link && <LearnerActions link={link} />}
             </View>
             <View style={styles.column}>
               <Heading>{t('course.lesson.heading')}</Heading>

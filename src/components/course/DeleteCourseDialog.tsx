@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCourseEdit } from '../../hooks/course/useCourseData';
-import {
-  deleteCourse,
-  type CourseSummary,
-} from '../../storage/courses/courses';
+import { useConnection } from '../../hooks/account/useCloud';
+import { useBackupState } from '../../hooks/sharing/useBackup';
+import { useDeleteCourse } from '../../hooks/sharing/useDeleteCourse';
+import type { CourseSummary } from '../../storage/courses/courses';
+import { AppText } from '../common/AppText';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { SwitchRow } from '../common/SwitchRow';
 
 interface DeleteCourseDialogProps {
   course: CourseSummary;
@@ -18,9 +20,10 @@ export function DeleteCourseDialog({
 }: DeleteCourseDialogProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const remove = useCourseEdit(course.id, database =>
-    deleteCourse(database, course.id),
-  );
+  const { isOnline } = useConnection();
+  const hasBackup = !!useBackupState(course.id).record?.remoteVersion;
+  const [withBackup, setWithBackup] = useState(false);
+  const remove = useDeleteCourse(course.id);
   return (
     <ConfirmDialog
       title={t('course.deleteQuestion', { title: course.title })}
@@ -29,9 +32,27 @@ export function DeleteCourseDialog({
       destructive
       busy={remove.isPending}
       onConfirm={() =>
-        remove.mutate(undefined, { onSuccess: () => navigation.goBack() })
+        remove.mutate(withBackup && isOnline, {
+          onSuccess: isGone => isGone && navigation.goBack(),
+        })
       }
-      onClose={onClose}
-    />
+      onClose={() => remove.isPending || onClose()}
+    >
+      {hasBackup && isOnline && (
+        <SwitchRow
+          label={t('sharing.delete.also')}
+          hint={t(
+            withBackup ? 'sharing.delete.alsoOn' : 'sharing.delete.alsoOff',
+          )}
+          value={withBackup}
+          onChange={setWithBackup}
+        />
+      )}
+      {hasBackup && !isOnline && (
+        <AppText size="small" tone="accent">
+          {t('sharing.delete.offline')}
+        </AppText>
+      )}
+    </ConfirmDialog>
   );
 }

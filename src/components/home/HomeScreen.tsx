@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SAMPLES } from '../../config/samples';
 import { space } from '../../config/theme';
+import { useSignInWhenDue } from '../../hooks/account/useSignInWhenDue';
 import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useCourseList } from '../../hooks/course/useCourses';
 import { useDuplicateCourse } from '../../hooks/course/useDuplicateCourse';
@@ -11,6 +12,7 @@ import { Heading } from '../common/Heading';
 import { Loaded } from '../common/Loaded';
 import { DuplicateProgress } from '../course/DuplicateProgress';
 import { Backdrop } from '../layout/Backdrop';
+import { AbsentBackups } from '../sharing/AbsentBackups';
 import { CourseRow } from './CourseRow';
 import { HomeHeader } from './HomeHeader';
 import { YourCoursesHeading } from './YourCoursesHeading';
@@ -18,6 +20,7 @@ import { YourCoursesHeading } from './YourCoursesHeading';
 const ROWS_ON_A_SCREEN = 4;
 
 export function HomeScreen() {
+  useSignInWhenDue();
   return (
     <Backdrop>
       <HomeHeader />
@@ -68,6 +71,7 @@ function CourseGrid({ courses }: { courses: CourseSummary[] }) {
         ListHeaderComponent={<YourCoursesHeading isEmpty={own.length === 0} />}
         ListFooterComponent={
           <>
+            <AbsentBackups onPhone={courses} />
             <Heading style={styles.samples}>{t('home.trySample')}</Heading>
             {inRows(samples, columns).map(renderRow)}
           </>

@@ -1,9 +1,14 @@
 import Boxes from 'lucide-react-native/icons/boxes';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
+import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { StateMessage } from '../common/StateMessage';
+import { BackupNotices } from '../sharing/BackupNotices';
+import { ImportCourseSheet } from '../sharing/ImportCourseSheet';
 import { CreateButtons } from './CreateButtons';
 
 interface YourCoursesHeadingProps {
@@ -13,12 +18,25 @@ interface YourCoursesHeadingProps {
 // The ways to get a course. With none yet, the create buttons move into the empty state.
 export function YourCoursesHeading({ isEmpty }: YourCoursesHeadingProps) {
   const { t } = useTranslation();
+  const [isImporting, setImporting] = useState(false);
   return (
     <>
-      {!isEmpty && <CreateButtons />}
+      <View style={styles.top}>
+        <BackupNotices />
+        {!isEmpty && <CreateButtons />}
+      </View>
       <View style={styles.heading}>
         <Heading>{t('home.yourCourses')}</Heading>
+        <Button
+          variant="link"
+          compact
+          icon={Download}
+          label={t('sharing.import.title')}
+          onPress={() => setImporting(true)}
+          style={styles.import}
+        />
       </View>
+      {isImporting && <ImportCourseSheet onClose={() => setImporting(false)} />}
       {isEmpty && (
         <View style={styles.empty}>
           <StateMessage
@@ -35,6 +53,7 @@ export function YourCoursesHeading({ isEmpty }: YourCoursesHeadingProps) {
 }
 
 const styles = StyleSheet.create({
+  top: { gap: space.gap },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -43,6 +62,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     marginTop: space.tight,
   },
+  import: { paddingHorizontal: 0 },
   empty: {
     marginBottom: space.gap,
     borderRadius: radii.card,
