@@ -4,35 +4,54 @@ import { colors } from '../../config/theme';
 import { useCourseQuery } from '../../hooks/course/useCourseData';
 import type { CourseSummary } from '../../storage/courses/courses';
 import { findCoverStageId } from '../../storage/courses/readStages';
+import { AssetPicture } from '../media/AssetPicture';
 import { StoredStageThumbnail } from '../stage/StageThumbnail';
 
 interface CourseCoverProps {
-  course: CourseSummary;
+  course: Pick<CourseSummary, 'id' | 'coverAssetId'>;
   style?: StyleProp<ViewStyle>;
 }
 
-// A course's picture in 16:9.
-export function CourseCover({ course, style }: CourseCoverProps) {
-  const { data: stageId } = useCourseQuery(
-    course.id,
-    ['coverStage'],
-    database => findCoverStageId(database, course.id),
-  );
+export const COVER_ASPECT = 16 / 9;
+
+// A course's picture in 16:9: its cover, or else its first stage.
+export function CourseCover({
+  course: { id, coverAssetId },
+  style,
+}: CourseCoverProps) {
+  const firstStage = <FirstStage courseId={id} />;
   return (
     <View style={[styles.cover, style]}>
-      {stageId ? (
-        <StoredStageThumbnail courseId={course.id} stageId={stageId} />
-      ) : null}
-      {stageId === null && (
-        <Box size={40} strokeWidth={1.5} color={colors.borderStrong} />
+      {coverAssetId ? (
+        <AssetPicture
+          courseId={id}
+          assetId={coverAssetId}
+          fallback={firstStage}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        firstStage
       )}
     </View>
   );
 }
 
+function FirstStage({ courseId }: { courseId: string }) {
+  const { data: stageId } = useCourseQuery(courseId, ['coverStage'], database =>
+    findCoverStageId(database, courseId),
+  );
+  return stageId ? (
+    <StoredStageThumbnail courseId={courseId} stageId={stageId} />
+  ) : (
+    stageId === null && (
+      <Box size={40} strokeWidth={1.5} color={colors.borderStrong} />
+    )
+  );
+}
+
 const styles = StyleSheet.create({
   cover: {
-    aspectRatio: 16 / 9,
+    aspectRatio: COVER_ASPECT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

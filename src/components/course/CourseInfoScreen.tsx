@@ -5,12 +5,16 @@ import type { ScreenProps } from '../../config/routes';
 import { cleanText, cleanTitle } from '../../course/text';
 import { useCourse } from '../../hooks/course/useCourses';
 import { useSaveCourseInfo } from '../../hooks/course/useSaveCourseInfo';
-import type { CourseInfo, CourseSummary } from '../../storage/courses/courses';
+import type { CourseSummary } from '../../storage/courses/courses';
+import type { InfoWithCover } from '../../storage/media/cover';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { LeaveGuard } from '../layout/LeaveGuard';
 import { LoadedScreen } from '../layout/LoadedScreen';
 import { Screen } from '../layout/Screen';
+import { CoverField } from '../media/CoverField';
+
+const NEW_COURSE = { title: '', description: '', coverAssetId: null };
 
 export function CourseInfoScreen({ route }: ScreenProps<'CourseInfo'>) {
   const { courseId } = route.params;
@@ -33,8 +37,8 @@ function CourseInfoForm({ course }: { course?: CourseSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveCourseInfo(course?.id);
-  const { control, handleSubmit, formState } = useForm<CourseInfo>({
-    defaultValues: course ?? { title: '', description: '', coverAssetId: null },
+  const { control, handleSubmit, formState } = useForm<InfoWithCover>({
+    defaultValues: { ...(course ?? NEW_COURSE), newCover: null },
   });
   // A new course has no details screen behind this one, so that screen takes this one's place.
   const submit = handleSubmit(info =>
@@ -73,6 +77,7 @@ function CourseInfoForm({ course }: { course?: CourseSummary }) {
         placeholder={t('course.info.descriptionExample')}
         multiline
       />
+      <CoverField courseId={course?.id} control={control} />
       {formState.isDirty && <LeaveGuard />}
     </Screen>
   );

@@ -1,20 +1,14 @@
 import {
-  addCourse,
-  saveCourseInfo,
-  type CourseInfo,
-} from '../../storage/courses/courses';
+  saveInfoWithCover,
+  type InfoWithCover,
+} from '../../storage/media/cover';
+import { useDevice } from '../common/useDevice';
 import { ALL_COURSES, useCourseEdit } from './useCourseData';
 
 /** Saves a course's info, creating the course if there is no id, and gives its id. */
 export function useSaveCourseInfo(courseId: string | undefined) {
-  return useCourseEdit(
-    courseId ?? ALL_COURSES,
-    async (database, info: CourseInfo) => {
-      if (!courseId) {
-        return addCourse(database, info);
-      }
-      await saveCourseInfo(database, courseId, info);
-      return courseId;
-    },
+  const device = useDevice();
+  return useCourseEdit(courseId ?? ALL_COURSES, (_, info: InfoWithCover) =>
+    saveInfoWithCover(device, courseId, info),
   );
 }

@@ -41,7 +41,7 @@ function parseJson(text: string): unknown {
     return JSON.parse(json);
   } catch {
     throw new UserError(
-      json.startsWith('{') ? 'media.file.brokenJson' : 'rules.notACourse',
+      /^{|schemaVersion/.test(json) ? 'media.file.brokenJson' : 'rules.notACourse',
     );
   }
 }
