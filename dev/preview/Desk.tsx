@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { LinkPanel } from './LinkPanel';
+import { MailPanel } from './MailPanel';
 import { SwitchPanel } from './SwitchPanel';
 
 const SCREENS = {
@@ -23,6 +25,7 @@ export function Desk() {
         {...SCREENS[screenName]}
       />
       <aside>
+        <MailPanel />
         <section>
           <h2>Preview</h2>
           <label>
@@ -45,6 +48,7 @@ export function Desk() {
           </p>
         </section>
         <SwitchPanel />
+        <LinkPanel />
       </aside>
     </div>
   );

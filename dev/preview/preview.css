@@ -93,13 +93,42 @@ dialog section {
   height: 20px;
   accent-color: #7c3aed;
 }
-:is(.desk, dialog) :is(select, button) {
+:is(.desk, dialog) :is(select, button),
+.desk form input,
+.desk ::file-selector-button {
   padding: 8px 12px;
   border: 0;
   border-radius: 10px;
   background: #2b3068;
   color: inherit;
   font: inherit;
+}
+.desk :is(form, article) {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  gap: 8px;
+  align-items: center;
+  overflow-wrap: anywhere;
+}
+.desk form input {
+  background: #06070f;
+}
+.desk [type='file'] {
+  width: 100%;
+  font: inherit;
+}
+.desk ::file-selector-button {
+  margin-right: 10px;
+}
+.desk code {
+  font:
+    22px Fredoka-SemiBold,
+    sans-serif;
+  letter-spacing: 2px;
+  user-select: all;
+}
+.desk article:first-of-type code {
+  color: #fbbf24;
 }
 
 dialog {

@@ -4,10 +4,9 @@ import { newId } from '../../course/ids';
 import type { Course } from '../../course/types';
 import { UserError } from '../../course/UserError';
 import {
-  findLinkByCode,
+  findLinkedCourseId,
   saveLink,
   type CourseLink,
-  type SourceStageIds,
 } from '../../storage/cloud/courseLinks';
 import { writeCourse } from '../../storage/courses/writeCourse';
 import { failedWith, tolerate } from '../CloudError';
@@ -18,7 +17,7 @@ import type { Task } from '../Task';
 const stageIdsOf = ({ lessons }: Course) =>
   lessons.flatMap(({ stages }) => stages.map(({ id }) => id));
 
-function pairStages(copy: Course, source: Course): SourceStageIds {
+function pairStages(copy: Course, source: Course) {
   const sourceIds = stageIdsOf(source);
   return Object.fromEntries(
     stageIdsOf(copy).map((id, index) => [id, sourceIds[index]]),
@@ -35,23 +34,21 @@ export async function receiveCourse(
   task: Task,
 ): Promise<string> {
   const { database } = session.device;
-  const courseId = (await findLinkByCode(database, code))?.courseId ?? newId();
+  const courseId = (await findLinkedCourseId(database, code)) ?? newId();
   await downloadCourse<SharedCourse>(
     session,
     { course: `/shared/${code}`, assets: `/shared/${code}/assets` },
     task,
     async ({ course, version }, onProgress) => {
       const copy = await copyCourse(course);
+      const sourceStageIds = pairStages(copy, course);
       await writeCourse(
         database,
         { ...copy, id: courseId, source: 'imported' },
         {
           access: 'shared',
           onProgress,
-          alongside: saveLink(
-            { courseId, code, version },
-            pairStages(copy, course),
-          ),
+          alongside: saveLink({ courseId, code, version, sourceStageIds }),
         },
       );
     },

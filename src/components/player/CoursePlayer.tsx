@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { useKeepProgress } from '../../hooks/player/useProgress';
 import { useStageSpace } from '../../hooks/stage/useStageSpace';
 import type { Session } from '../../playback/session';
+import { RunReporter } from '../results/RunReporter';
 import { StageSurface } from '../stage/StageSurface';
 import { Player } from './Player';
 
@@ -32,5 +33,5 @@ function RunKeeper({
   session: Session;
 }) {
   useKeepProgress(courseId, session);
-  return null;
+  return <RunReporter courseId={courseId} run={session.run} />;
 }

@@ -1,7 +1,8 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Cloud } from '../../cloud/openCloud';
 import { useProvided } from '../common/useProvided';
+import { useStore } from '../common/useStore';
 
 export const CloudContext = createContext<Cloud | null>(null);
 
@@ -11,8 +12,7 @@ export function useCloud(): Cloud {
 
 /** Whether the phone is online, and who is signed in. */
 export function useConnection() {
-  const { state } = useCloud().connection;
-  return useSyncExternalStore(state.subscribe, state.get);
+  return useStore(useCloud().connection.state, state => state);
 }
 
 /** Props for a button that needs the server: offline, it is disabled and says why. */

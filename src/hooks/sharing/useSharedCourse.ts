@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { checkLink, receiveCourse } from '../../cloud/sharing/receive';
 import {
-  findLinkByCode,
-  findLinkOfCourse,
+  findLink,
+  findLinkedCourseId,
   type CourseLink,
 } from '../../storage/cloud/courseLinks';
 import { shownInline, useCloudTask } from '../account/useCloudTask';
@@ -13,14 +13,15 @@ import { useCourseChanged, useCourseQuery } from '../course/useCourseData';
 /** The link that a course was opened from, if it was. */
 export function useCourseLink(courseId: string) {
   return useCourseQuery(courseId, ['link'], database =>
-    findLinkOfCourse(database, courseId),
+    findLink(database, courseId),
   ).data;
 }
 
 /** Whether the link has a newer version or was revoked; undefined while the server has not said. */
 export function useLinkCheck(link: CourseLink) {
-  return useServerQuery(['link', link], session => checkLink(session, link))
-    .data;
+  return useServerQuery(['link', link.code, link.version], session =>
+    checkLink(session, link),
+  ).data;
 }
 
 export function useReceiveCourse(onFailure?: (error: unknown) => void) {
@@ -38,7 +39,7 @@ export function useOpenCode() {
   const download = useReceiveCourse(shownInline);
   const { mutate, isPending } = useMutation({
     mutationFn: async (code: string) =>
-      (await findLinkByCode(database, code))?.courseId ?? download.run(code),
+      (await findLinkedCourseId(database, code)) ?? download.run(code),
   });
   return { open: mutate, isBusy: isPending, download };
 }
