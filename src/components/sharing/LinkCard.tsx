@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { colors, radii, space } from '../../config/theme';
 import { formatShareCode, type Share } from '../../course/api/sharing';
 import { AppText } from '../common/AppText';
+import { QrCode } from './QrCode';
 
 interface LinkCardProps {
   share: Share;
@@ -14,13 +14,8 @@ export function LinkCard({ share: { code, link } }: LinkCardProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('sharing.link.qr')}
-        style={styles.qr}
-      >
-        <QRCode value={link} size={104} color={colors.sheet} />
+      <View accessible role="img" aria-label={t('sharing.link.qr')}>
+        <QrCode text={link} side={132} />
       </View>
       <View style={styles.words}>
         <AppText size="caption" tone="secondary">
@@ -46,11 +41,6 @@ const styles = StyleSheet.create({
     padding: space.gap,
     borderRadius: radii.button,
     backgroundColor: colors.surface,
-  },
-  qr: {
-    padding: space.gap,
-    borderRadius: radii.field,
-    backgroundColor: colors.white,
   },
   words: { flex: 1, minWidth: 150, gap: space.hair },
 });
