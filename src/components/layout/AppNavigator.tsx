@@ -24,8 +24,12 @@ const theme = {
   colors: { ...DarkTheme.colors, background: colors.sheet },
 };
 
-// From iOS 26 a swipe anywhere goes back, which would take over dragging in the stage.
-const STAGE_SCREEN = { fullScreenGestureEnabled: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // From iOS 26 a swipe anywhere would go back, and take over every drag. The edge swipe stays.
+  fullScreenGestureEnabled: false,
+} as const;
 
 const frameRoute = ({ children }: { children: ReactNode }) => (
   <RouteFrame>{children}</RouteFrame>
@@ -38,10 +42,7 @@ export function AppNavigator() {
       <OverlayHost>
         <CloudProvider>
           <Stack.Navigator
-            screenOptions={{
-              headerShown: false,
-              animation: 'slide_from_right',
-            }}
+            screenOptions={SCREEN_OPTIONS}
             screenLayout={frameRoute}
           >
             <Stack.Screen name="Home" component={HomeScreen} />
@@ -58,13 +59,8 @@ export function AppNavigator() {
             <Stack.Screen
               name="StageEditor"
               getComponent={() => StageEditorScreen}
-              options={STAGE_SCREEN}
             />
-            <Stack.Screen
-              name="Player"
-              getComponent={() => PlayerScreen}
-              options={STAGE_SCREEN}
-            />
+            <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
             <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
             <Stack.Screen name="Generate" getComponent={() => GenerateScreen} />
             <Stack.Screen name="Results" getComponent={() => ResultsScreen} />

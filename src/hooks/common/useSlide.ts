@@ -4,8 +4,15 @@ import type { ScreenPoint } from '../../scene/types';
 import type { Grip } from '../stage/StageHandle';
 import { useStableCallback } from './useStableCallback';
 
-/** For gestures whose callbacks touch the app's state, which a worklet cannot. */
-export const ON_JS_THREAD = { runOnJS: true, disableReanimated: true };
+/**
+ * For gestures whose callbacks touch the app's state, which a worklet cannot. It is a function
+ * because the worklets plugin refuses a spread written straight into a gesture hook.
+ */
+export const onJsThread = <Config>(config: Config) => ({
+  ...config,
+  runOnJS: true,
+  disableReanimated: true,
+});
 
 interface PanEvent extends ScreenPoint {
   absoluteX: number;
@@ -31,10 +38,11 @@ export function useSlide(
       onFinalize: () => slide?.grip?.release(),
     };
   }, [beginLatest]);
-  return usePanGesture({
-    ...ON_JS_THREAD,
-    ...callbacks,
-    minDistance: 1,
-    maxPointers: 1,
-  });
+  return usePanGesture(
+    onJsThread({
+      ...callbacks,
+      minDistance: 1,
+      maxPointers: 1,
+    }),
+  );
 }

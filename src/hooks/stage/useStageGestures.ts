@@ -8,7 +8,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { ON_JS_THREAD } from '../common/useSlide';
+import { onJsThread } from '../common/useSlide';
 import type { StageHandle } from './StageHandle';
 import { stageTouches } from './stageTouches';
 
@@ -20,26 +20,29 @@ export function useStageGestures(handle: StageHandle) {
   const touches = useMemo(() => stageTouches(handle), [handle]);
   return useCompetingGestures(
     useSimultaneousGestures(
-      usePanGesture({
-        ...ON_JS_THREAD,
-        ...touches.pan,
-        minDistance: TAP_SLOP,
-        maxPointers: 1,
-      }),
-      usePinchGesture({ ...ON_JS_THREAD, ...touches.pinch }),
-      useRotationGesture({ ...ON_JS_THREAD, ...touches.rotation }),
+      usePanGesture(
+        onJsThread({
+          ...touches.pan,
+          minDistance: TAP_SLOP,
+          maxPointers: 1,
+        }),
+      ),
+      usePinchGesture(onJsThread(touches.pinch)),
+      useRotationGesture(onJsThread(touches.rotation)),
     ),
-    useLongPressGesture({
-      ...ON_JS_THREAD,
-      ...touches.longPress,
-      minDuration: LONG_PRESS_MS,
-      maxDistance: TAP_SLOP,
-    }),
-    useTapGesture({
-      ...ON_JS_THREAD,
-      ...touches.tap,
-      maxDuration: LONG_PRESS_MS,
-      maxDistance: TAP_SLOP,
-    }),
+    useLongPressGesture(
+      onJsThread({
+        ...touches.longPress,
+        minDuration: LONG_PRESS_MS,
+        maxDistance: TAP_SLOP,
+      }),
+    ),
+    useTapGesture(
+      onJsThread({
+        ...touches.tap,
+        maxDuration: LONG_PRESS_MS,
+        maxDistance: TAP_SLOP,
+      }),
+    ),
   );
 }
