@@ -8,13 +8,13 @@ import {
 } from './space';
 import type { Vec3 } from './types';
 
-export interface Vertex {
+interface Vertex {
   position: Vec3;
   normal: Vec3;
 }
 
 /** Anticlockwise, seen from outside. At a pole, two of its corners coincide. */
-export type Quad<Corner = Vertex> = [Corner, Corner, Corner, Corner];
+export type Quad = [Vertex, Vertex, Vertex, Vertex];
 
 /** A point of an outline that is turned about Y, and the way its surface faces there. */
 interface ProfilePoint {

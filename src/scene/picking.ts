@@ -1,9 +1,7 @@
-import { boxQuads, type Quad } from './meshes';
-import { roughQuads } from './shapes';
-import { add, cross, distance, dot, rayInto, subtract } from './space';
+import type { ShapeKind } from '../course/types';
+import { roughMesh, UNIT_SIZE } from './shapes';
+import { cross, distance, divide, dot, rayInto, subtract } from './space';
 import type { Ray, SceneNode, Vec3 } from './types';
-
-const UNIT_BOX = boxQuads([1, 1, 1]);
 
 /** How far a finger may miss, in metres for each metre of distance: about 12 points on a phone. */
 const FINGER_SLACK = 0.03;
@@ -32,23 +30,28 @@ function stepsToTriangle(
     : Infinity;
 }
 
-function stepsToQuads(ray: Ray, quads: Quad[], stretch: Vec3): number {
-  const unstretched = (vector: Vec3) =>
-    vector.map(
-      (part, axis) => part / Math.max(THINNEST, stretch[axis] ?? 1),
-    ) as Vec3;
+function stepsToShape(ray: Ray, shape: ShapeKind, stretch: Vec3): number {
+  const { positions, indices } = roughMesh(shape);
   const inner = {
-    origin: unstretched(ray.origin),
-    direction: unstretched(ray.direction),
+    origin: divide(ray.origin, stretch),
+    direction: divide(ray.direction, stretch),
   };
-  return quads.reduce(
-    (nearest, [a, b, c, d]) =>
-      Math.min(
-        nearest,
-        stepsToTriangle(inner, a.position, b.position, c.position),
-        stepsToTriangle(inner, a.position, c.position, d.position),
-      ),
-    Infinity,
+  const corner = (at: number) => positions[indices[at] as number] as Vec3;
+  let fewest = Infinity;
+  for (let at = 0; at < indices.length; at += 3) {
+    fewest = Math.min(
+      fewest,
+      stepsToTriangle(inner, corner(at), corner(at + 1), corner(at + 2)),
+    );
+  }
+  return fewest;
+}
+
+function stepsToBox(ray: Ray, size: Vec3, margin: number): number {
+  return stepsToShape(
+    ray,
+    'cube',
+    size.map(metres => (metres + 2 * margin) / UNIT_SIZE) as Vec3,
   );
 }
 
@@ -57,21 +60,16 @@ function stepsToSurface(
   { transform, size, body }: SceneNode,
 ): number {
   const local = rayInto(transform, ray);
-  const toBox = stepsToQuads(local, UNIT_BOX, size);
+  const toBox = stepsToBox(local, size, THINNEST);
   return body.type === 'shape' && toBox < Infinity
-    ? stepsToQuads(local, roughQuads(body.shape), body.stretch)
+    ? stepsToShape(local, body.shape, body.stretch)
     : toBox;
 }
 
 function stepsToSurroundings(ray: Ray, { transform, size }: SceneNode): number {
   const slack =
-    (2 * FINGER_SLACK * distance(ray.origin, transform.position)) /
-    transform.scale;
-  return stepsToQuads(
-    rayInto(transform, ray),
-    UNIT_BOX,
-    add(size, [slack, slack, slack]),
-  );
+    (FINGER_SLACK * distance(ray.origin, transform.position)) / transform.scale;
+  return stepsToBox(rayInto(transform, ray), size, slack);
 }
 
 /** The first drawn surface along the ray or, failing that, the first node that it only just misses. */

@@ -56,7 +56,7 @@ const SHAPES: Record<ShapeKind, (segments: number) => Quad[]> = {
         turns: 1,
         steps: (segments * 3) / 8,
       }),
-      segments * 1.5,
+      segments * 2,
     ),
 };
 
@@ -73,14 +73,10 @@ export const shapeMesh = oncePerShape(shape =>
 );
 
 /** Enough detail for picking and thumbnails. */
-export const roughQuads = oncePerShape(shape => SHAPES[shape](ROUGH_SEGMENTS));
+export const roughMesh = oncePerShape(shape =>
+  triangulate(SHAPES[shape](ROUGH_SEGMENTS)),
+);
 
 export const shapeSize = oncePerShape(shape =>
-  sizeOf(
-    boxAround(
-      roughQuads(shape)
-        .flat()
-        .map(({ position }) => position),
-    ),
-  ),
+  sizeOf(boxAround(roughMesh(shape).positions)),
 );

@@ -22,6 +22,7 @@ export const subtract = (a: Vec3, b: Vec3) =>
   vec3.subtract(fresh(), a, b) as Vec3;
 export const multiply = (a: Vec3, b: Vec3) =>
   vec3.multiply(fresh(), a, b) as Vec3;
+export const divide = (a: Vec3, b: Vec3) => vec3.divide(fresh(), a, b) as Vec3;
 export const scaled = (a: Vec3, factor: number) =>
   vec3.scale(fresh(), a, factor) as Vec3;
 export const cross = (a: Vec3, b: Vec3) => vec3.cross(fresh(), a, b) as Vec3;

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Image, Path, Rect, Text } from 'react-native-svg';
 import { fonts } from '../../config/theme';
-import { drawThumbnail, THUMBNAIL_SIZE } from '../../scene/thumbnail';
+import { drawThumbnail, THUMBNAIL } from '../../scene/thumbnail/drawThumbnail';
 import type { SceneNode } from '../../scene/types';
 
 interface StageDrawingProps {
@@ -10,12 +10,7 @@ interface StageDrawingProps {
 }
 
 const MILLIMETRES = 1000;
-const VIEW_BOX = [
-  -THUMBNAIL_SIZE.width / 2,
-  -THUMBNAIL_SIZE.height / 2,
-  THUMBNAIL_SIZE.width,
-  THUMBNAIL_SIZE.height,
-].join(' ');
+const VIEW_BOX = `0 0 ${THUMBNAIL.width} ${THUMBNAIL.height}`;
 
 // A flat picture that fills its parent. Drawn from data, it is never stale and never shows a room.
 export const StageDrawing = memo(function ({ nodes }: StageDrawingProps) {
@@ -23,13 +18,13 @@ export const StageDrawing = memo(function ({ nodes }: StageDrawingProps) {
     <View aria-hidden style={styles.drawing}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         {drawThumbnail(nodes).map((mark, index) =>
-          mark.type === 'facets' ? (
+          mark.type === 'region' ? (
             <Path
               key={index}
               d={mark.path}
               fill={mark.fill}
               stroke={mark.fill}
-              strokeWidth={2}
+              strokeWidth={THUMBNAIL.rowHeight + 1}
               strokeLinejoin="round"
             />
           ) : (

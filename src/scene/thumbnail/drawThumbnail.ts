@@ -1,0 +1,179 @@
+import { ELEMENT_COLORS } from '../../config/elementColors';
+import { shaded } from '../colors';
+import { LIGHTING } from '../lighting';
+import { orbitRotation } from '../orbit';
+import { roughMesh, UNIT_SIZE } from '../shapes';
+import {
+  boxAround,
+  centerOf,
+  combineRotations,
+  cornersOf,
+  divide,
+  dot,
+  matrixOf,
+  multiply,
+  normalized,
+  rotationMatrix,
+  scaled,
+  sizeOf,
+  subtract,
+  transformed,
+} from '../space';
+import type { NodeBody, SceneNode, Vec3 } from '../types';
+import { DepthRaster, type RasterPoint } from './DepthRaster';
+
+/** The drawing's own units. */
+export const THUMBNAIL = { width: 560, height: 360, rowHeight: 2 };
+
+export type ThumbnailMark =
+  | { type: 'region'; path: string; fill: string }
+  /** `matrix` takes millimetres from the card's centre into the drawing. */
+  | { type: 'card'; node: SceneNode; matrix: number[] };
+
+/** Takes a point of the stage into the drawing, with its nearness as the third number. */
+type Projector = (point: Vec3) => Vec3;
+
+type Solid = Extract<NodeBody, { type: 'shape' }>;
+
+const VIEW = orbitRotation({ yaw: -20, pitch: 16 });
+const FILL = 0.94;
+const SHADES = 7;
+
+/** With this many solid parts there is a prop to recognise, and words too small to read only hide it. */
+const PARTS_OF_A_PROP = 3;
+
+function fitProjector(nodes: readonly SceneNode[]): Projector {
+  const view = rotationMatrix(VIEW);
+  const box = boxAround(
+    nodes.flatMap(cornersOf).map(corner => transformed(corner, view)),
+  );
+  const [width, height] = sizeOf(box);
+  const zoom =
+    FILL * Math.min(THUMBNAIL.width / width, THUMBNAIL.height / height);
+  const middle = centerOf(box);
+  return point => {
+    const seen = subtract(transformed(point, view), middle);
+    return [
+      THUMBNAIL.width / 2 + seen[0] * zoom,
+      THUMBNAIL.height / 2 - seen[1] * zoom,
+      seen[2],
+    ];
+  };
+}
+
+/** A model is too much to read for a thumbnail, so a block of its size stands for it. */
+function solidOf({ body, size }: SceneNode): Solid | null {
+  if (body.type === 'model') {
+    return {
+      type: 'shape',
+      shape: 'cube',
+      stretch: scaled(size, 1 / UNIT_SIZE),
+      color: ELEMENT_COLORS.steel,
+    };
+  }
+  return body.type === 'shape' ? body : null;
+}
+
+function fillSolid(
+  raster: DepthRaster,
+  { transform }: SceneNode,
+  { shape, stretch }: Solid,
+  firstPaint: number,
+  project: Projector,
+): void {
+  const { positions, normals, indices } = roughMesh(shape);
+  const matrix = matrixOf(transform);
+  const turn = rotationMatrix(combineRotations(transform.rotation, VIEW));
+  const points = positions.map((position, index): RasterPoint => {
+    const seen = project(transformed(multiply(position, stretch), matrix));
+    const normal = normalized(
+      transformed(divide(normals[index] as Vec3, stretch), turn),
+    );
+    const shade =
+      Math.max(0, dot(normal, LIGHTING.towardsSun) || 0) * (SHADES - 1);
+    return {
+      x: seen[0],
+      row: seen[1] / THUMBNAIL.rowHeight,
+      nearness: seen[2],
+      paint: firstPaint + shade + 0.5,
+    };
+  });
+  const corner = (at: number) => points[indices[at] as number] as RasterPoint;
+  for (let at = 0; at < indices.length; at += 3) {
+    raster.fill(corner(at), corner(at + 1), corner(at + 2));
+  }
+}
+
+function regionMarks(
+  nodes: readonly SceneNode[],
+  project: Projector,
+): ThumbnailMark[] {
+  const raster = new DepthRaster(
+    THUMBNAIL.width,
+    THUMBNAIL.height / THUMBNAIL.rowHeight,
+  );
+  const palette = [
+    ...new Set(nodes.flatMap(node => solidOf(node)?.color ?? [])),
+  ];
+  for (const node of nodes) {
+    const solid = solidOf(node);
+    if (solid) {
+      fillSolid(
+        raster,
+        node,
+        solid,
+        palette.indexOf(solid.color) * SHADES,
+        project,
+      );
+    }
+  }
+  return [...raster.outlines(THUMBNAIL.rowHeight)].map(([paint, path]) => {
+    const brightness =
+      LIGHTING.ambient + (LIGHTING.sun * (paint % SHADES)) / (SHADES - 1);
+    return {
+      type: 'region',
+      path,
+      fill: shaded(palette[Math.floor(paint / SHADES)] as string, brightness),
+    };
+  });
+}
+
+function cardMark(node: SceneNode, project: Projector): ThumbnailMark {
+  const place = (point: Vec3) =>
+    project(transformed(point, matrixOf(node.transform)));
+  const center = place([0, 0, 0]);
+  const across = subtract(place([0.001, 0, 0]), center);
+  const down = subtract(place([0, -0.001, 0]), center);
+  return {
+    type: 'card',
+    node,
+    matrix: [across, down, center].flatMap(([x, y]) => [x, y]),
+  };
+}
+
+/** A small picture of a stage, as flat marks to paint in order. */
+export function drawThumbnail(nodes: readonly SceneNode[]): ThumbnailMark[] {
+  const visible = nodes.filter(({ opacity }) => opacity > 0);
+  const wordless = visible.filter(({ body }) => body.type !== 'label');
+  const shown = wordless.length >= PARTS_OF_A_PROP ? wordless : visible;
+  const project = fitProjector(shown);
+  const nearnessOf = ({ transform }: SceneNode) =>
+    project(transform.position)[2];
+
+  const solids = shown.filter(solidOf);
+  const cards = shown
+    .filter(node => !solidOf(node))
+    .sort((a, b) => nearnessOf(a) - nearnessOf(b));
+  const backdrops = cards.filter(
+    card =>
+      card.body.type !== 'label' &&
+      solids.every(solid => nearnessOf(solid) > nearnessOf(card)),
+  );
+  const paint = (chosen: SceneNode[]) =>
+    chosen.map(card => cardMark(card, project));
+  return [
+    ...paint(backdrops),
+    ...regionMarks(solids, project),
+    ...paint(cards.filter(card => !backdrops.includes(card))),
+  ];
+}
