@@ -46,6 +46,29 @@ export function StageOptions({
   const goTo = (next: OpenOptions['step']) => () =>
     onChange({ stage, step: next });
 
+  const announce = (message: string, undo: () => void) =>
+    toast(message, { action: { label: t('editor.undo'), onPress: undo } });
+  const slotIn = (lessonId: string) => ({
+    ...lesson,
+    lessonId,
+    afterStageId: stage.id,
+  });
+  const transfers = {
+    copy: (lessonId: string, message: string) =>
+      edits.copy(
+        { stageId: stage.id, to: slotIn(lessonId) },
+        { onSuccess: copy => announce(message, () => edits.remove(copy.id)) },
+      ),
+    move: (lessonId: string, message: string) =>
+      edits.move(
+        { stageId: stage.id, to: slotIn(lessonId) },
+        {
+          onSuccess: to =>
+            announce(message, () => edits.move({ stageId: stage.id, to })),
+        },
+      ),
+  };
+
   switch (step) {
     case 'menu':
       return (
@@ -57,7 +80,7 @@ export function StageOptions({
               icon: Copy,
               title: t('common.duplicate'),
               onPress: () =>
-                edits.copy({ stageId: stage.id, toLessonId: lesson.lessonId }),
+                transfers.copy(lesson.lessonId, t('course.stage.duplicated')),
             },
             ...moveItems(t, stages, stage.id, edits.reorder),
             otherLessons.length > 0 && {
@@ -99,13 +122,7 @@ export function StageOptions({
             title,
             subtitle: t('common.stages', { count: stageCount }),
             onPress: () =>
-              edits[step](
-                { stageId: stage.id, toLessonId: id },
-                {
-                  onSuccess: () =>
-                    toast(t(`course.stage.${step}.done`, { title })),
-                },
-              ),
+              transfers[step](id, t(`course.stage.${step}.done`, { title })),
           }))}
         />
       );

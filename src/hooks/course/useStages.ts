@@ -11,12 +11,13 @@ import {
   deleteStage,
   duplicateStage,
   moveStage,
+  type StageSlot,
 } from '../../storage/courses/writeStages';
 import { useCourseEdit, useCourseQuery } from './useCourseData';
 
 interface Transfer {
   stageId: string;
-  toLessonId: string;
+  to: StageSlot;
 }
 
 export function useStage(ref: StageRef) {
@@ -42,19 +43,11 @@ export function useStageListEdits({ courseId, lessonId }: LessonRef) {
         { stage, afterStageId }: { stage: Stage; afterStageId?: string },
       ) => addStage(database, { courseId, lessonId, afterStageId }, stage),
     ).mutate,
-    copy: useCourseEdit(
-      courseId,
-      (database, { stageId, toLessonId }: Transfer) =>
-        duplicateStage(database, stageId, {
-          courseId,
-          lessonId: toLessonId,
-          afterStageId: stageId,
-        }),
+    copy: useCourseEdit(courseId, (database, { stageId, to }: Transfer) =>
+      duplicateStage(database, stageId, to),
     ).mutate,
-    move: useCourseEdit(
-      courseId,
-      (database, { stageId, toLessonId }: Transfer) =>
-        moveStage(database, stageId, { courseId, lessonId: toLessonId }),
+    move: useCourseEdit(courseId, (database, { stageId, to }: Transfer) =>
+      moveStage(database, stageId, to),
     ).mutate,
     reorder: useCourseEdit(courseId, (database, ids: string[]) =>
       reorder(database, 'stages', courseId, ids),

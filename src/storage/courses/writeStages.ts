@@ -5,12 +5,12 @@ import type { Stage } from '../../course/types';
 import type { Database, Statement } from '../../device/database';
 import type { LessonRef } from './lessons';
 import { loadStage, type StageRef } from './readStages';
-import { editCourse } from './rows';
+import { editCourse, requireRow } from './rows';
 import { insertStageRow, updateStageRow } from './stageRows';
 
-/** A place in a lesson: after the given stage, or else at the end. */
+/** A place in a lesson: after the given stage, at the start for null, or else at the end. */
 export interface StageSlot extends LessonRef {
-  afterStageId?: string;
+  afterStageId?: string | null;
 }
 
 async function openSlot(
@@ -23,7 +23,7 @@ async function openSlot(
   );
   requireWithinLimit('stages', stages.length + 1);
   const before = stages.find(({ id }) => id === afterStageId) ?? stages.at(-1);
-  const position = before ? before.position + 1 : 0;
+  const position = before && afterStageId !== null ? before.position + 1 : 0;
   const makeRoom: Statement = [
     'UPDATE stages SET position = position + 1 WHERE course_id = ? AND lesson_id = ? AND position >= ?',
     [courseId, lessonId, position],
@@ -59,12 +59,23 @@ export async function duplicateStage(
   });
 }
 
+/** Resolves to the slot that the stage came from. */
 export async function moveStage(
   database: Database,
   stageId: string,
   slot: StageSlot,
-): Promise<void> {
+): Promise<StageSlot> {
   const { courseId, lessonId } = slot;
+  const origin = await requireRow<StageSlot>(
+    database,
+    `SELECT course_id AS courseId, lesson_id AS lessonId, (
+       SELECT id FROM stages
+       WHERE course_id = moved.course_id AND lesson_id = moved.lesson_id AND position < moved.position
+       ORDER BY position DESC LIMIT 1
+     ) AS afterStageId
+     FROM stages AS moved WHERE course_id = ? AND id = ?`,
+    [courseId, stageId],
+  );
   const { position, makeRoom } = await openSlot(database, slot);
   await editCourse(database, courseId, [
     makeRoom,
@@ -73,6 +84,7 @@ export async function moveStage(
       [lessonId, position, courseId, stageId],
     ],
   ]);
+  return origin;
 }
 
 export function saveStage(
