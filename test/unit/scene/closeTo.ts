@@ -1,0 +1,2 @@
+export const closeTo = numbers =>
+  numbers.map(number => expect.closeTo(number, 5));
