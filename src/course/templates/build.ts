@@ -1,4 +1,5 @@
 import { createCourse, createLesson, createStage } from '../create';
+import { withinBounds } from '../edits/bounds';
 import { newId } from '../ids';
 import type { Course, Lesson, Stage } from '../types';
 import type { CoursePlan, LessonPlan, StagePlan } from './plan';
@@ -8,12 +9,14 @@ export function buildStage(plan: StagePlan): Stage {
   const { title, instruction } = plan;
   const { advanceMode, layOut } = TEMPLATES[plan.template];
   const id = newId();
+  const { elements, triggers } = layOut(plan, id);
   return createStage({
     id,
     title,
     instruction,
     advanceMode,
-    ...layOut(plan, id),
+    elements: elements.map(withinBounds),
+    triggers,
   });
 }
 

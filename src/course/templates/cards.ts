@@ -1,17 +1,16 @@
+import { ELEMENT_COLORS } from '../../config/elementColors';
 import { createElement } from '../create';
 import { layOutLabel } from '../labelLayout';
 import { MAX_LENGTH } from '../limits';
 import { fitsLength, shorten } from '../text';
 import type { StageElement } from '../types';
 
-export const AMBER = '#F59E0B';
-
 const CARD_STYLES = {
   heading: { fontSize: 19, color: '#FFFFFF' },
-  hazard: { fontSize: 19, color: AMBER },
+  hazard: { fontSize: 19, color: ELEMENT_COLORS.amber },
   point: { fontSize: 16, color: '#C7D2FE' },
   choice: { fontSize: 17, color: '#4F46E5' },
-  done: { fontSize: 17, color: '#22C55E' },
+  done: { fontSize: 17, color: ELEMENT_COLORS.green },
   // Large type at a small scale wraps sooner, which leaves room for a prop beside it.
   partName: { fontSize: 27, scale: 0.6, color: '#C7D2FE' },
 };
@@ -29,8 +28,6 @@ const LEAN = (LEAN_DEGREES * Math.PI) / 180;
 
 /** The height at which the cards pass over the origin: about the middle of a prop. */
 const PLANE_CROSSES_ORIGIN_AT = 0.2;
-
-export const toMillimetre = (metres: number) => Number(metres.toFixed(3)) || 0;
 
 /** The text, or as much of it as a name or title can hold. */
 export function asName(text: string): string {
@@ -78,11 +75,10 @@ export function arrangeColumn(rows: Card[][], bottom: number): void {
       heightOfColumn(rows.slice(index + 1)) +
       heightOfColumn([row]) / 2;
     for (const each of row) {
-      each.posY = toMillimetre(posY);
-      each.posZ = toMillimetre(
+      each.posY = posY;
+      each.posZ =
         (PLANE_CROSSES_ORIGIN_AT - posY) * Math.tan(LEAN) -
-          (each.visible ? 0 : WAITS_BEHIND),
-      );
+        (each.visible ? 0 : WAITS_BEHIND);
       each.rotX = 360 - LEAN_DEGREES;
     }
   });

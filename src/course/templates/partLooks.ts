@@ -14,10 +14,12 @@ export const PART_COLORS = {
 
 export type PartColor = keyof typeof PART_COLORS;
 
-interface Form {
+export interface Form {
   /** In metres, as seen from the front. */
   width: number;
   height: number;
+  /** How far it reaches into whatever lies below. */
+  overhang?: number;
   /** They share a centre, and the first stands for the whole part. */
   pieces: Partial<StageElement>[];
 }
@@ -44,12 +46,14 @@ export const PART_FORMS = {
   ball: {
     width: 0.14,
     height: 0.11,
+    overhang: 0.01,
     pieces: [piece('sphere', [0.7, 0.65, 0.7])],
   },
   // It tips forward, so that it is never seen edge on.
   wheel: {
     width: 0.2,
     height: 0.03,
+    overhang: 0.04,
     pieces: [
       piece('ring', [1, 1.1, 1], { rotX: 25 }),
       piece('cylinder', [0.07, 0.9, 0.07], { rotZ: 90 }),

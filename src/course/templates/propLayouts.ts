@@ -1,16 +1,15 @@
+import { ELEMENT_COLORS } from '../../config/elementColors';
 import { createElement } from '../create';
 import type { StageElement } from '../types';
 import {
-  AMBER,
   arrangeColumn,
   asName,
   card,
   heightOfColumn,
   sizeOfCard,
-  toMillimetre,
   type Card,
 } from './cards';
-import { PART_COLORS, PART_FORMS } from './partLooks';
+import { PART_COLORS, PART_FORMS, type Form } from './partLooks';
 import type { PlanRow } from './plan';
 import { onTap, type Layout } from './wiring';
 
@@ -26,6 +25,7 @@ const PROP_X = -0.12;
 const NAMES_X = 0.05;
 const HEADING_GAP = 0.05;
 const POINTER_REACH = 0.11;
+const POINTER_RADIUS = 0.03;
 const LINE = {
   scale: 0.25,
   stretchX: 0.07,
@@ -33,9 +33,14 @@ const LINE = {
   metresPerStretch: 0.05,
 };
 
-const formOf = ({ form = 'block' }: PlanRow) => PART_FORMS[form];
+const formOf = ({ form = 'block' }: PlanRow): Form => PART_FORMS[form];
 const heightOfProp = (rows: PlanRow[]) =>
-  rows.reduce((sum, row) => sum + formOf(row).height, 0);
+  rows
+    .map(formOf)
+    .reduceRight(
+      (below, { height, overhang = 0 }) => Math.max(below, overhang) + height,
+      0,
+    );
 
 /** Stacks the parts, first on top. `roleOf` says what a tap on each piece means. */
 function stackParts(
@@ -44,7 +49,7 @@ function stackParts(
 ): Part[] {
   return rows.map((row, index) => {
     const { width, height, pieces } = formOf(row);
-    const posY = toMillimetre(heightOfProp(rows.slice(index + 1)) + height / 2);
+    const posY = heightOfProp(rows.slice(index)) - height / 2;
     return {
       ...row,
       posY,
@@ -76,17 +81,16 @@ function headingAbove(text: string, height: number): Card {
 function leaderLine({ text, posY }: Part, name: Card): StageElement {
   const { metresPerStretch, ...look } = LINE;
   const [across, up, forward] = [NAMES_X - PROP_X, name.posY - posY, name.posZ];
-  const degrees = (y: number, x: number) =>
-    (Math.round((Math.atan2(y, x) * 1800) / Math.PI + 3600) % 3600) / 10;
+  const degrees = (y: number, x: number) => (Math.atan2(y, x) * 180) / Math.PI;
   return createElement({
     kind: 'shape',
     shape: 'cylinder',
     name: asName(`— ${text}`),
     ...look,
-    stretchY: toMillimetre(Math.hypot(across, up, forward) / metresPerStretch),
-    posX: toMillimetre(PROP_X + across / 2),
-    posY: toMillimetre(posY + up / 2),
-    posZ: toMillimetre(forward / 2),
+    stretchY: Math.hypot(across, up, forward) / metresPerStretch,
+    posX: PROP_X + across / 2,
+    posY: posY + up / 2,
+    posZ: forward / 2,
     rotX: degrees(forward, Math.hypot(across, up)),
     rotZ: degrees(-across, up),
   });
@@ -109,7 +113,7 @@ export const labelParts: Layout = ({ heading, rows }) => {
   const height = Math.max(heightOfProp(rows), heightOfColumn(column));
   arrangeColumn(column, (height - heightOfColumn(column)) / 2);
   for (const each of column.flat()) {
-    each.posX = toMillimetre(NAMES_X + sizeOfCard(each).width / 2);
+    each.posX = NAMES_X + sizeOfCard(each).width / 2;
   }
 
   return {
@@ -135,7 +139,7 @@ export const doStep: Layout = ({ heading, rows }) => {
   const parts = stackParts(rows, ({ text, isChosen }, isMainPiece) =>
     isChosen
       ? { tapRole: isMainPiece ? 'required' : 'none' }
-      : { tapRole: 'wrong', feedback: text },
+      : { feedback: text },
   );
   const targets = parts.filter(({ isChosen }) => isChosen);
   const pointers = targets.map(({ text, posY, rightEdge }) =>
@@ -143,11 +147,11 @@ export const doStep: Layout = ({ heading, rows }) => {
       kind: 'shape',
       shape: 'arrow',
       name: asName(`→ ${text}`),
-      color: AMBER,
+      color: ELEMENT_COLORS.amber,
       animation: 'bob',
       scale: 0.65,
-      posX: toMillimetre(rightEdge + POINTER_REACH),
-      posY,
+      posX: rightEdge + POINTER_REACH,
+      posY: Math.max(posY, POINTER_RADIUS),
       rotZ: 270,
     }),
   );

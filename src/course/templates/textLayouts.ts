@@ -1,13 +1,7 @@
+import { ELEMENT_COLORS } from '../../config/elementColors';
 import { createElement } from '../create';
 import type { StageElement } from '../types';
-import {
-  AMBER,
-  arrangeColumn,
-  card,
-  heightOfColumn,
-  toMillimetre,
-  type Card,
-} from './cards';
+import { arrangeColumn, card, heightOfColumn, type Card } from './cards';
 import type { PlanRow } from './plan';
 import { goOnWhenDone, onTap, type Layout } from './wiring';
 
@@ -22,7 +16,7 @@ const WARNING_SIGN: (Partial<StageElement> & { name: string; posY: number })[] =
     {
       name: '⚠',
       shape: 'cone',
-      color: AMBER,
+      color: ELEMENT_COLORS.amber,
       posY: 0.07,
       scale: 0.7,
       stretchX: 1.15,
@@ -121,7 +115,7 @@ export const warning: Layout = ({ heading, rows }, stageId) => {
     createElement({
       kind: 'shape',
       ...look,
-      posY: toMillimetre(BOTTOM + heightOfColumn(column) + 0.01 + posY),
+      posY: BOTTOM + heightOfColumn(column) + 0.01 + posY,
       posZ: hazard.posZ,
     }),
   );

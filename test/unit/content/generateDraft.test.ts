@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { standInModel } from '../../dev/model/standInModel';
-import { createCourseWriter } from '../../server/src/ai/writer/createCourseWriter';
-import { CloudError } from '../../src/cloud/CloudError';
-import { explainFailure } from '../../src/cloud/generate/explainFailure';
-import { generateDraft } from '../../src/cloud/generate/generateDraft';
-import { createElement } from '../../src/course/create';
-import { newId } from '../../src/course/ids';
+import { standInModel } from '../../../dev/model/standInModel';
+import { createCourseWriter } from '../../../server/src/ai/writer/createCourseWriter';
+import { CloudError } from '../../../src/cloud/CloudError';
+import { explainFailure } from '../../../src/cloud/generate/explainFailure';
+import { generateDraft } from '../../../src/cloud/generate/generateDraft';
+import { createElement } from '../../../src/course/create';
+import { newId } from '../../../src/course/ids';
 
 const REQUEST = {
   topic: 'Valves',
