@@ -16,7 +16,6 @@ const LOADS_IN_A_BROWSER = [
   'react-native',
   'react-native-gesture-handler',
   'react-native-localize',
-  'react-native-qrcode-svg',
   'react-native-reanimated',
   'react-native-safe-area-context',
   'react-native-screens',
