@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { archives } from '../../src/device/native/archives';
 import { files } from '../../src/device/native/files';
+import { sweepLeftovers } from '../../src/device/native/leftovers';
 import { RNZipArchive } from './phone/fileModules';
 import { caches, documents, newFile, newFolder } from './phone/sandbox';
 
@@ -83,6 +84,18 @@ describe('files', () => {
     const path = `${caches}/50% of #2? Größe+.json`;
     expect(fileURLToPath(await files.uri(path))).toBe(path);
   });
+});
+
+test('a launch sweeps away only the temporary files of the last run', async () => {
+  for (const name of [
+    'rn_image_picker_lib_temp_1.mp4',
+    'upload-1',
+    'previews',
+  ]) {
+    await files.appendText(`${caches}/${name}`, 'left');
+  }
+  await sweepLeftovers();
+  expect(await files.list(caches)).toMatchObject([{ name: 'previews' }]);
 });
 
 describe('archives', () => {

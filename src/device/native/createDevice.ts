@@ -7,6 +7,7 @@ import { createDatabase } from './database';
 import { files } from './files';
 import { Gradient } from './Gradient';
 import { keepAwake } from './keepAwake';
+import { sweepLeftovers } from './leftovers';
 import { createLinks } from './links';
 import { mediaTools } from './mediaTools';
 import { network } from './network';
@@ -23,8 +24,10 @@ import { transfers } from './transfers';
 import { VideoView } from './VideoView';
 
 export function createDevice(): Device {
+  const crashReports = startCrashReports(SENTRY_DSN);
+  sweepLeftovers().catch(crashReports.report);
   return {
-    crashReports: startCrashReports(SENTRY_DSN),
+    crashReports,
     serverUrl: SERVER_URL,
     database: createDatabase(),
     preferences,

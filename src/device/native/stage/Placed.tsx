@@ -1,11 +1,6 @@
 import { ViroNode } from '@reactvision/react-viro';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import {
-  GLIDE,
-  glideStart,
-  mixTransforms,
-  progressOf,
-} from '../../../scene/animations';
+import { GLIDE, mixTransforms, progressOf } from '../../../scene/animations';
 import type { Transform } from '../../../scene/types';
 
 interface PlacedProps {
@@ -39,9 +34,7 @@ function useGlide(from: Transform | null | undefined, to: Transform) {
     return () => cancelAnimationFrame(frame);
   }, [start]);
 
-  return start && share < 1
-    ? mixTransforms(glideStart(start, to), to, share)
-    : to;
+  return start && share < 1 ? mixTransforms(start, to, share) : to;
 }
 
 /** Stands its children at a transform. */
