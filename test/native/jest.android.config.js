@@ -2,6 +2,6 @@ module.exports = {
   ...require('./jest.config'),
   displayName: 'android',
   haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-  // These are slow to load, and take no branch by platform.
+  // These two take long to load, so they run for iOS only.
   testPathIgnorePatterns: ['/crashReports.test', '/wholeApp.test'],
 };

@@ -88,3 +88,9 @@ export const RNSentry = {
   closeNativeSdk: async () => {},
   disableNativeFramesTracking() {},
 };
+
+export const RNLocalize = {
+  getLocales: () => [
+    { languageCode: 'en', countryCode: 'GB', languageTag: 'en-GB' },
+  ],
+};
