@@ -9,7 +9,8 @@ import { delimiter, join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { eventually } from './eventually';
 
-const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap(part => [
+const PARTS = ['master', 'volume', 'filer', 's3'];
+const PORT_FLAGS = PARTS.flatMap(part => [
   `-${part}.port`,
   `-${part}.port.grpc`,
 ]);
@@ -44,6 +45,7 @@ async function freePorts() {
 export async function startSeaweed(triesLeft = 3) {
   const folder = await mkdtemp(join(tmpdir(), 'benchstep-s3-'));
   const ports = await freePorts();
+  const portOf = flag => ports[PORT_FLAGS.indexOf(flag)];
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
   const identity = {
     name: 'test',
@@ -61,12 +63,10 @@ export async function startSeaweed(triesLeft = 3) {
       'server',
       '-ip=127.0.0.1',
       '-ip.bind=127.0.0.1',
-      ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
+      ...PORT_FLAGS.map(flag => `${flag}=${portOf(flag)}`),
       `-dir=${folder}`,
       '-master.peers=none',
       '-master.telemetry=false',
-      '-master.volumeSizeLimitMB=64',
-      '-volume.max=32',
       '-volume.minFreeSpace=0',
       `-filer.localSocket=${join(folder, 'filer.sock')}`,
       '-s3',
@@ -76,7 +76,13 @@ export async function startSeaweed(triesLeft = 3) {
     ],
     {
       cwd: folder,
-      env: { PATH: process.env.PATH, HOME: folder, TMPDIR: folder },
+      env: {
+        PATH: process.env.PATH,
+        HOME: folder,
+        TMPDIR: folder,
+        // A new master waits 15 s before it makes a second volume.
+        WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
+      },
       stdio: ['ignore', 'ignore', 'pipe'],
     },
   );
@@ -86,7 +92,7 @@ export async function startSeaweed(triesLeft = 3) {
 
   const credentials = { accessKeyId: accessKey, secretAccessKey: secretKey };
   const place = {
-    endpoint: `http://127.0.0.1:${ports[PORT_FLAGS.indexOf('-s3.port')]}`,
+    endpoint: `http://127.0.0.1:${portOf('-s3.port')}`,
     region: 'us-east-1',
   };
   const s3 = new S3({
@@ -102,6 +108,11 @@ export async function startSeaweed(triesLeft = 3) {
     weed.kill('SIGKILL');
     await ended;
     await rm(folder, { recursive: true });
+    // No flag moves these sockets into the folder.
+    for (const part of PARTS) {
+      const port = portOf(`-${part}.port.grpc`);
+      await rm(`/tmp/seaweedfs-${part}-grpc-${port}.sock`, { force: true });
+    }
   };
 
   const whenReady = step =>
