@@ -11,6 +11,7 @@ import {
   type Services,
 } from '../../server/src/Services';
 import { startServer } from '../../server/src/startServer';
+import { devCourseWriter } from './devCourseWriter';
 import { startInbox } from './inbox';
 
 /** Small, because many tests run at once and PostgreSQL takes 100 connections in all. */
@@ -53,7 +54,7 @@ export async function startBackend({
     mediaStore,
     mailer: createSmtpMailer(inbox.smtpUrl, 'Benchstep <codes@benchstep.test>'),
     sms: createKannelSms(inbox.smsUrl),
-    courseWriter: null,
+    courseWriter: devCourseWriter({}),
     coursePacker: createCoursePacker(join(__dirname, 'packingWorker.js')),
     clock: () => new Date(),
     logger: createLogger('error'),

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 // Mail servers and gateways quote addresses, numbers and codes in their refusals.
 const PERSONAL = /[^\s/<>]+@[^\s/<>]+|\d{6,}/g;
@@ -15,7 +15,7 @@ function describeFailure(failure: unknown): object {
 
 export function createLogger(
   level: string,
-  destination?: DestinationStream,
+  destination: DestinationStream = pino.destination({ sync: false }),
 ): Logger {
   return pino(
     { level, serializers: { failure: describeFailure } },

@@ -1,3 +1,5 @@
+import { createCourseWriter } from './ai/writer/createCourseWriter';
+import { createOpenAiStyleModel } from './ai/writer/openAiStyleModel';
 import { createCoursePacker } from './backups/coursePacker';
 import { openDatabase } from './database/openDatabase';
 import { createLogger } from './logger';
@@ -16,7 +18,7 @@ const blame = (names: string) => (failure: NodeJS.ErrnoException) => {
 };
 
 async function openServices(settings: Settings): Promise<Services> {
-  const { databaseUrl, databasePoolSize, media, smsUrl } = settings;
+  const { databaseUrl, databasePoolSize, media, smsUrl, ai } = settings;
   return {
     mediaStore: await ('s3' in media
       ? openS3Store(media.s3).catch(blame('S3_ENDPOINT, S3_BUCKET'))
@@ -26,7 +28,7 @@ async function openServices(settings: Settings): Promise<Services> {
     ),
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     sms: smsUrl === null ? null : createKannelSms(smsUrl),
-    courseWriter: null,
+    courseWriter: ai && createCourseWriter(createOpenAiStyleModel(ai)),
     coursePacker: createCoursePacker(
       new URL('packingWorker.mjs', import.meta.url).href,
     ),

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { MEGABYTE } from '../../src/course/limits';
+import type { ModelSettings } from './ai/writer/openAiStyleModel';
 import type { S3Settings } from './media/stores/s3Store';
 import { DEFAULT_POLICY, type Policy } from './Services';
 
@@ -13,7 +14,7 @@ export interface Settings {
   mailFrom: string;
   smsUrl: string | null;
   media: { folder: string } | { s3: S3Settings };
-  ai: { baseUrl: string; model: string; apiKey?: string } | null;
+  ai: ModelSettings | null;
   policy: Policy;
 }
 
@@ -45,59 +46,87 @@ const listOf = (item: Joi.Schema, kind: string) =>
       : items.value;
   });
 
-const environmentSchema = Joi.object({
-  DATABASE_URL: address('postgres', 'postgresql').required(),
-  // Migrating takes two connections.
-  DATABASE_POOL_SIZE: whole.min(2).default(10),
-  SMTP_URL: url('smtp', 'smtps').required(),
-  MAIL_FROM: text
-    .pattern(/@/)
-    .message('{#label} must hold an e-mail address')
-    .required(),
-  PUBLIC_URL: webRoot.required(),
-  MEDIA_DIR: text
-    .when('S3_ENDPOINT', { not: Joi.exist(), then: Joi.required() })
-    .messages({
-      'any.required': '{#label} is required unless S3_ENDPOINT is set',
-    }),
-  S3_ENDPOINT: webRoot,
-  S3_BUCKET: neededWith('S3_ENDPOINT', text),
-  S3_ACCESS_KEY_ID: neededWith('S3_ENDPOINT', text),
-  S3_SECRET_ACCESS_KEY: neededWith('S3_ENDPOINT', text),
-  S3_REGION: text.default('us-east-1'),
-  HOST: text.default('127.0.0.1'),
-  PORT: whole.port().default(4000),
-  LOG_LEVEL: text.valid('info', 'error', 'silent').default('info'),
-  TRUSTED_PROXIES: listOf(Joi.string().ip(), 'IP addresses or subnets').default(
-    DEFAULT_POLICY.trustedProxies,
-  ),
-  STORAGE_QUOTA_MB: whole.default(DEFAULT_POLICY.storageQuotaBytes / MEGABYTE),
-  SMS_URL: url('http', 'https'),
+const modelSchema = Joi.object({
   AI_BASE_URL: webRoot,
   AI_MODEL: neededWith('AI_BASE_URL', text),
   AI_API_KEY: text,
-  AI_DAILY_QUOTA: whole.min(1).default(DEFAULT_POLICY.aiDailyQuota),
-  APPLE_TEAM_ID: text.uppercase().alphanum().length(10),
-  ANDROID_CERT_SHA256: listOf(
-    Joi.string()
-      .uppercase()
-      .pattern(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
-    'SHA-256 fingerprints, as keytool prints them',
-  ).default([]),
-})
+});
+
+const serverSchema = modelSchema
+  .keys({
+    DATABASE_URL: address('postgres', 'postgresql').required(),
+    // Migrating takes two connections.
+    DATABASE_POOL_SIZE: whole.min(2).default(10),
+    SMTP_URL: url('smtp', 'smtps').required(),
+    MAIL_FROM: text
+      .pattern(/@/)
+      .message('{#label} must hold an e-mail address')
+      .required(),
+    PUBLIC_URL: webRoot.required(),
+    MEDIA_DIR: text
+      .when('S3_ENDPOINT', { not: Joi.exist(), then: Joi.required() })
+      .messages({
+        'any.required': '{#label} is required unless S3_ENDPOINT is set',
+      }),
+    S3_ENDPOINT: webRoot,
+    S3_BUCKET: neededWith('S3_ENDPOINT', text),
+    S3_ACCESS_KEY_ID: neededWith('S3_ENDPOINT', text),
+    S3_SECRET_ACCESS_KEY: neededWith('S3_ENDPOINT', text),
+    S3_REGION: text.default('us-east-1'),
+    HOST: text.default('127.0.0.1'),
+    PORT: whole.port().default(4000),
+    LOG_LEVEL: text.valid('info', 'error', 'silent').default('info'),
+    TRUSTED_PROXIES: listOf(
+      Joi.string().ip(),
+      'IP addresses or subnets',
+    ).default(DEFAULT_POLICY.trustedProxies),
+    STORAGE_QUOTA_MB: whole.default(
+      DEFAULT_POLICY.storageQuotaBytes / MEGABYTE,
+    ),
+    SMS_URL: url('http', 'https'),
+    AI_DAILY_QUOTA: whole.min(1).default(DEFAULT_POLICY.aiDailyQuota),
+    APPLE_TEAM_ID: text.uppercase().alphanum().length(10),
+    ANDROID_CERT_SHA256: listOf(
+      Joi.string()
+        .uppercase()
+        .pattern(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+      'SHA-256 fingerprints, as keytool prints them',
+    ).default([]),
+  })
   .with('S3_BUCKET', 'S3_ENDPOINT')
-  .messages({ 'object.with': '{#peer} is required with {#main}' })
-  .unknown()
-  .prefs({ abortEarly: false, errors: { wrap: { label: false } } });
+  .messages({ 'object.with': '{#peer} is required with {#main}' });
 
 /** Throws a SettingsError with a line for each missing or wrong variable, and never its value. */
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const { value: env, error } = environmentSchema.validate({ ...environment });
+function check(schema: Joi.ObjectSchema, environment: NodeJS.ProcessEnv) {
+  const { value, error } = schema.validate(
+    { ...environment },
+    {
+      allowUnknown: true,
+      abortEarly: false,
+      errors: { wrap: { label: false } },
+    },
+  );
   if (error) {
     throw new SettingsError(
       error.details.map(({ message }) => message).join('\n'),
     );
   }
+  return value;
+}
+
+export function readModelSettings(
+  environment: NodeJS.ProcessEnv,
+): ModelSettings | null {
+  const {
+    AI_BASE_URL: baseUrl,
+    AI_MODEL: model,
+    AI_API_KEY: apiKey,
+  } = check(modelSchema, environment);
+  return baseUrl ? { baseUrl, model, apiKey } : null;
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const env = check(serverSchema, environment);
   return {
     host: env.HOST,
     port: env.PORT,
@@ -118,13 +147,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
           },
         }
       : { folder: env.MEDIA_DIR },
-    ai: env.AI_BASE_URL
-      ? {
-          baseUrl: env.AI_BASE_URL,
-          model: env.AI_MODEL,
-          apiKey: env.AI_API_KEY,
-        }
-      : null,
+    ai: readModelSettings(environment),
     policy: {
       ...DEFAULT_POLICY,
       publicUrl: env.PUBLIC_URL,

@@ -45,9 +45,7 @@ function describeStore(open) {
   }
 
   test('gives back any range of what was written', async () => {
-    const { key, content } = await write(
-      times(34, () => randomBytes(MEGABYTE)),
-    );
+    const { key, content } = await write(times(9, () => randomBytes(MEGABYTE)));
     const size = content.length;
     for (const [start, end] of [
       [0, size],

@@ -8,7 +8,7 @@ import { sendGzippedJson } from '../http/output';
 import { markFileUse } from '../media/collection';
 import type { Services } from '../Services';
 import { sharesByCourse } from '../sharing/publish';
-import { courseKeyOf, requireBackup } from './lookUp';
+import { courseKeyOf, requireBackup, requireDocument } from './lookUp';
 import { saveBackup } from './saveBackup';
 import { Backups } from './tables';
 
@@ -47,8 +47,8 @@ export function backupRoutes(app: Express, services: Services): void {
     })
     .get(async (request, response) => {
       const course = courseKeyOf(request, response);
-      const backup = await requireBackup(database.manager, course, 'document');
-      await sendGzippedJson(request, response, backup.document);
+      const document = await requireDocument(database.manager, course);
+      await sendGzippedJson(request, response, document);
     })
     .delete(async (request, response) => {
       const course = courseKeyOf(request, response);

@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import type { EntityManager } from 'typeorm';
 import { userIdOf } from '../accounts/sessions';
+import { readDocument } from '../database/readDocument';
 import { ApiError } from '../http/ApiError';
 import { idInPath } from '../http/input';
 import { Backups, type BackupRow, type CourseKey } from './tables';
@@ -9,6 +10,8 @@ import { Backups, type BackupRow, type CourseKey } from './tables';
 export function courseKeyOf(request: Request, response: Response): CourseKey {
   return { ownerId: userIdOf(response), courseId: idInPath(request) };
 }
+
+const noBackup = () => new ApiError('not_found', 'This course has no backup');
 
 /** Reads the named columns of a backup, and answers 404 if there is none. */
 export async function requireBackup<Column extends keyof BackupRow>(
@@ -23,9 +26,20 @@ export async function requireBackup<Column extends keyof BackupRow>(
     ),
   });
   if (!backup) {
-    throw new ApiError('not_found', 'This course has no backup');
+    throw noBackup();
   }
   return backup;
+}
+
+export async function requireDocument(
+  manager: EntityManager,
+  course: CourseKey,
+): Promise<Buffer> {
+  const document = await readDocument(manager, Backups, course);
+  if (!document) {
+    throw noBackup();
+  }
+  return document;
 }
 
 export function versionConflict(remoteVersion: number): ApiError {

@@ -5,7 +5,7 @@ import { checked } from '../http/checked';
 import { idInPath, readJson } from '../http/input';
 import { sendStream } from '../http/output';
 import type { Services } from '../Services';
-import { openLink } from '../sharing/openLink';
+import { createLinkOpener } from '../sharing/openLink';
 import { phrasesFor } from '../text/phrases';
 import { resultTotals, stageFigures } from './figures';
 import { recordRun, runReportSchema } from './recordRun';
@@ -16,9 +16,10 @@ const UNFIT_FOR_FILE_NAME = /^\.+|[\s\p{C}\\/:*?"<>|]+/gu;
 
 export function resultRoutes(app: Express, services: Services): void {
   const { database } = services;
+  const openLink = createLinkOpener(services);
 
   app.put('/shared/:code/runs/:id', async (request, response) => {
-    const link = await openLink(services, request);
+    const link = await openLink(request);
     const report = await readJson(request, response, runReportSchema);
     await recordRun(services, link, idInPath(request), report);
     response.sendStatus(204);

@@ -4,28 +4,29 @@ import { idInPath } from '../http/input';
 import { answeredUnchanged, sendGzippedJson } from '../http/output';
 import { noSuchAsset, sendAsset } from '../media/sendAsset';
 import type { Services } from '../Services';
-import { openLink } from './openLink';
+import { createLinkOpener } from './openLink';
 import { createSnapshotCache } from './snapshotCache';
 import { Snapshots } from './tables';
 
 export function learnerRoutes(app: Express, services: Services): void {
   const { database } = services;
+  const openLink = createLinkOpener(services);
   const documentOf = createSnapshotCache(database);
 
   app.get('/shared/:code', async (request, response) => {
-    const link = await openLink(services, request);
+    const link = await openLink(request);
     if (!answeredUnchanged(request, response, `W/"${link.version}"`)) {
       await sendGzippedJson(request, response, await documentOf(link));
     }
   });
 
   app.get('/shared/:code/version', async (request, response) => {
-    const { version } = await openLink(services, request);
+    const { version } = await openLink(request);
     response.json({ version });
   });
 
   app.get('/shared/:code/assets/:id', async (request, response) => {
-    const { code, ownerId } = await openLink(services, request);
+    const { code, ownerId } = await openLink(request);
     const assetId = idInPath(request);
     const isPublished = await database.manager.existsBy(Snapshots, {
       code,

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 import { parseShareCode } from '../../../src/course/api/sharing';
 import { endSession, notSignedIn, tokenHashOf } from '../accounts/sessions';
 import type { CourseKey } from '../backups/tables';
+import { batched } from '../database/batched';
 import { preparedQuery } from '../database/preparedQuery';
 import { ApiError } from '../http/ApiError';
 import { countUse } from '../limits/rateLimits';
@@ -14,15 +15,17 @@ export interface OpenLink extends CourseKey {
 }
 
 type Found =
-  OpenLink | { learnerId: string; code: string | null; version: null };
+  OpenLink | { learnerId: string | null; code: string | null; version: null };
 
-const FIND_SESSION_AND_LINK = `
+const FIND_SESSIONS_AND_LINKS = `
   SELECT session.user_id AS "learnerId", link.code, snapshot.version,
          snapshot.owner_id AS "ownerId", snapshot.course_id AS "courseId"
-  FROM sessions session
-  LEFT JOIN share_links link ON link.code = $3
-  LEFT JOIN snapshots snapshot ON snapshot.code = $3
-  WHERE session.token_hash = $1 AND session.expires_at > $2`;
+  FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS asked (token_hash, code, place)
+  LEFT JOIN sessions session
+    ON session.token_hash = asked.token_hash AND session.expires_at > $3
+  LEFT JOIN share_links link ON link.code = asked.code
+  LEFT JOIN snapshots snapshot ON snapshot.code = asked.code
+  ORDER BY asked.place`;
 
 export function linkRevoked(): ApiError {
   return new ApiError('link_revoked', 'This course is no longer shared');
@@ -44,29 +47,35 @@ async function countWrongGuess(
   }
 }
 
-/** Checks the token and the link of a `/shared/{code}` request, afresh and in one query. */
-export async function openLink(
-  services: Services,
-  request: Request<{ code: string }>,
-): Promise<OpenLink> {
-  const [found] = await preparedQuery<Found>(services.database, {
-    name: 'open-link',
-    text: FIND_SESSION_AND_LINK,
-    values: [
-      tokenHashOf(request),
-      services.clock(),
-      parseShareCode(request.params.code),
-    ],
-  });
-  if (!found) {
-    throw notSignedIn();
-  }
-  if (found.code === null) {
-    await countWrongGuess(services, request, found.learnerId);
-    throw new ApiError('not_found', 'No course has this code');
-  }
-  if (found.version === null) {
-    throw linkRevoked();
-  }
-  return found;
+/** Returns the check of a `/shared/{code}` request's token and link, made afresh each time. */
+export function createLinkOpener(services: Services) {
+  const find = batched((asked: { tokenHash: string; code: string | null }[]) =>
+    preparedQuery<Found>(services.database, {
+      name: 'open-links',
+      text: FIND_SESSIONS_AND_LINKS,
+      values: [
+        asked.map(({ tokenHash }) => tokenHash),
+        asked.map(({ code }) => code),
+        services.clock(),
+      ],
+    }),
+  );
+
+  return async (request: Request<{ code: string }>): Promise<OpenLink> => {
+    const found = await find({
+      tokenHash: tokenHashOf(request),
+      code: parseShareCode(request.params.code),
+    });
+    if (!found?.learnerId) {
+      throw notSignedIn();
+    }
+    if (found.code === null) {
+      await countWrongGuess(services, request, found.learnerId);
+      throw new ApiError('not_found', 'No course has this code');
+    }
+    if (found.version === null) {
+      throw linkRevoked();
+    }
+    return found;
+  };
 }

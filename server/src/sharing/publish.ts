@@ -6,7 +6,11 @@ import {
   type Share,
 } from '../../../src/course/api/sharing';
 import { withAccountLock } from '../accounts/users';
-import { requireBackup, versionConflict } from '../backups/lookUp';
+import {
+  requireBackup,
+  requireDocument,
+  versionConflict,
+} from '../backups/lookUp';
 import { Backups, type CourseKey } from '../backups/tables';
 import { markFileUse } from '../media/collection';
 import type { Services } from '../Services';
@@ -38,17 +42,19 @@ export async function publish(
   expectedVersion: number | null,
 ): Promise<Share> {
   const { database, coursePacker, clock } = services;
-  const { version, ...backup } = await requireBackup(
+  const { version, jsonBytes } = await requireBackup(
     database.manager,
     course,
     'version',
-    'document',
     'jsonBytes',
   );
   if (expectedVersion !== null && expectedVersion !== version) {
     throw versionConflict(version);
   }
-  const { stages, ...content } = await coursePacker.packSnapshot(backup);
+  const { stages, ...content } = await coursePacker.packSnapshot({
+    document: await requireDocument(database.manager, course),
+    jsonBytes,
+  });
 
   return withAccountLock(database, course.ownerId, async manager => {
     const latest = await requireBackup(manager, course, 'version');

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { DataSource } from 'typeorm';
 import { MEGABYTE } from '../../../src/course/limits';
+import { readDocument } from '../database/readDocument';
 import { MINUTE } from '../time';
 import { linkRevoked, type OpenLink } from './openLink';
 import { Snapshots } from './tables';
@@ -19,14 +20,13 @@ export function createSnapshotCache(
     ttlAutopurge: true,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: code }) {
-      const snapshot = await database.manager.findOne(Snapshots, {
-        where: { code },
-        select: { code: true, document: true },
+      const document = await readDocument(database.manager, Snapshots, {
+        code,
       });
-      if (!snapshot) {
+      if (!document) {
         throw linkRevoked();
       }
-      return snapshot.document;
+      return document;
     },
   });
   return ({ code, version }) =>

@@ -1,3 +1,4 @@
+import { Client } from '../support/Client';
 import { newCourse, newFile, times } from '../support/fixtures';
 import { PUBLIC_URL } from '../support/Site';
 
@@ -111,6 +112,28 @@ export function describeSharing(site) {
         }
       },
     );
+
+    test('each of many simultaneous requests gets its own answer', async () => {
+      const titles = ['Pumps', 'Valves'];
+      const codes = await Promise.all(
+        titles.map(title => author.publish(newCourse({ title }))),
+      );
+      const outsider = new Client(site.nextUrl, { accessToken: 'made-up' });
+      const cases = times(12, () => [
+        [learner, codes[0], 'Pumps'],
+        [outsider, codes[0], '401 unauthorized'],
+        [author, codes[1], 'Valves'],
+        [learner, 'ZZZZZZZZ', '404 not_found'],
+        [learner, codes[1], 'Valves'],
+      ]).flat();
+
+      const replies = await Promise.all(
+        cases.map(([client, code]) => client.get(`/shared/${code}`)),
+      );
+      expect(
+        replies.map(({ body, outcome }) => body.course?.title ?? outcome),
+      ).toEqual(cases.map(([, , answer]) => answer));
+    });
 
     test('somebody who tries code after code is stopped and signed out', async () => {
       const guesser = await site.signIn();

@@ -36,12 +36,17 @@ class Site {
   }
 
   afterwards(cleanUp) {
-    this.cleanUps.unshift(cleanUp);
+    this.cleanUps.push(cleanUp);
   }
 
   async close() {
-    for (const cleanUp of this.cleanUps) {
-      await cleanUp();
+    const cleanUp = this.cleanUps.pop();
+    if (cleanUp) {
+      try {
+        await cleanUp();
+      } finally {
+        await this.close();
+      }
     }
   }
 
@@ -61,7 +66,7 @@ class Site {
     if (this.backend) {
       await this.backend.stop();
     } else {
-      this.afterwards(() => this.backend.stop());
+      this.afterwards(() => this.backend?.stop());
     }
     let log = '';
     this.logSources.push(() => log);

@@ -7,7 +7,7 @@ import type { MediaStore } from './MediaStore';
 
 const READ_BUFFER_BYTES = MEGABYTE;
 const WRITE_BUFFER_BYTES = 4 * MEGABYTE;
-const SYNC_EVERY_BYTES = 32 * MEGABYTE;
+const SYNC_AFTER_BYTES = 2 * MEGABYTE;
 
 /** Has the disk work while the network does, so that the last sync has little left to do. */
 async function* syncingAlongside(
@@ -15,16 +15,15 @@ async function* syncingAlongside(
   file: FileHandle,
 ) {
   let unsynced = 0;
-  let syncing = Promise.resolve();
+  let syncing: Promise<void> | null = null;
   for await (const chunk of content) {
     yield chunk;
     unsynced += chunk.length;
-    if (unsynced >= SYNC_EVERY_BYTES) {
+    if (unsynced >= SYNC_AFTER_BYTES && !syncing) {
       unsynced = 0;
-      await syncing;
       syncing = file.datasync();
-      // The next await reports a failure; until then it must not count as unhandled.
-      syncing.catch(() => {});
+      // One that fails stays, to be reported below.
+      syncing.then(() => (syncing = null)).catch(() => {});
     }
   }
   await syncing;
