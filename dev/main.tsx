@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import type { Device } from '../src/device/Device';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { claimStorage } from './preview/claimStorage';
 import { Desk } from './preview/Desk';
+
+declare global {
+  /** Lets browser tests and benchmarks seed, damage and watch what lies beneath the app. */
+  var device: Device;
+}
 
 const WIDEST_PHONE = 760;
 
@@ -24,7 +30,8 @@ async function page(): Promise<ReactNode> {
       </p>,
     ),
   );
-  return <App device={await createBrowserDevice()} />;
+  globalThis.device = await createBrowserDevice();
+  return <App device={globalThis.device} />;
 }
 
 const root = createRoot(document.getElementById('root')!);

@@ -6,6 +6,7 @@ export const browserSounds: Sounds = {
     new Audio(new URL(`../../assets/sounds/${cue}.wav`, import.meta.url).href)
       .play()
       .catch(() => {});
+    console.info(`Cue: ${cue}`);
   },
 };
 

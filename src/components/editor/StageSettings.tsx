@@ -1,6 +1,5 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { cleanTitle } from '../../course/text';
 import type { Stage } from '../../course/types';
 import { useStore } from '../../hooks/common/useStore';
@@ -57,7 +56,6 @@ export function StageSettings({
         label={t('editor.stage.instruction')}
         placeholder={t('editor.stage.instructionHint')}
         multiline
-        style={styles.instruction}
       />
       <SwitchRow
         label={t('editor.stage.triggerOnly')}
@@ -85,7 +83,3 @@ export function StageSettings({
     </FormPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  instruction: { minHeight: 68 },
-});

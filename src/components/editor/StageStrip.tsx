@@ -73,12 +73,14 @@ export function StageStrip({ editor, switching }: StageStripProps) {
         compact
         icon={CopyPlus}
         label={t('editor.followOn')}
+        disabled={switching.isAdding}
         onPress={switching.followOn}
         style={styles.followOn}
       />
       {isAdding && (
         <AddStageSheet
           defaultTitle={switching.defaultTitle}
+          isSaving={switching.isAdding}
           onCreate={stage => switching.addNext(stage, () => setAdding(false))}
           onClose={() => setAdding(false)}
         />

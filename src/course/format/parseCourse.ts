@@ -9,13 +9,18 @@ import {
 } from '../types';
 import { UserError } from '../UserError';
 import { checkFields, isRecord } from './checkFields';
-import type { Place } from './CourseFault';
+import { CourseFault, type Place } from './CourseFault';
 import { claimId, parseStage } from './parseStage';
 import { assetSchema, courseSchema, lessonSchema } from './schema';
 
 function requireKnownVersion(input: unknown): void {
-  if (!isRecord(input) || typeof input.schemaVersion !== 'number') {
+  if (!isRecord(input) || input.schemaVersion === undefined) {
     throw new UserError('rules.notACourse');
+  }
+  if (typeof input.schemaVersion !== 'number') {
+    throw new CourseFault([], 'rules.fault.notNumber', {
+      field: 'schemaVersion',
+    });
   }
   if (input.schemaVersion > SCHEMA_VERSION) {
     throw new UserError('rules.newerVersion');

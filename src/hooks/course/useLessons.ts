@@ -1,11 +1,20 @@
+import type { Alignment } from '../../course/types';
 import {
   addLesson,
   deleteLesson,
   listLessons,
   renameLesson,
+  saveAlignment,
+  type LessonRef,
 } from '../../storage/courses/lessons';
 import { reorder } from '../../storage/courses/rows';
-import { useCourseEdit, useCourseQuery } from './useCourseData';
+import { useDevice } from '../common/useDevice';
+import { useShowError } from '../common/useErrors';
+import {
+  useCourseChanged,
+  useCourseEdit,
+  useCourseQuery,
+} from './useCourseData';
 
 export function useLessons(courseId: string) {
   return useCourseQuery(courseId, ['lessons'], database =>
@@ -30,4 +39,18 @@ export function useLessonEdits(courseId: string) {
       deleteLesson(database, { courseId, lessonId }),
     ).mutate,
   };
+}
+
+/** Called at each keystroke of a hint, so it goes straight to the database instead of waiting its turn. */
+export function useSaveAlignment(
+  lesson: LessonRef,
+): (alignment: Alignment | null) => void {
+  const { database } = useDevice();
+  const courseChanged = useCourseChanged();
+  const showError = useShowError();
+  return alignment =>
+    saveAlignment(database, lesson, alignment).then(
+      () => courseChanged(lesson.courseId),
+      showError,
+    );
 }

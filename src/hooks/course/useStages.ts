@@ -35,14 +35,16 @@ export function useStages(lesson: LessonRef) {
 }
 
 export function useStageListEdits({ courseId, lessonId }: LessonRef) {
+  const adding = useCourseEdit(
+    courseId,
+    (
+      database,
+      { stage, afterStageId }: { stage: Stage; afterStageId?: string },
+    ) => addStage(database, { courseId, lessonId, afterStageId }, stage),
+  );
   return {
-    add: useCourseEdit(
-      courseId,
-      (
-        database,
-        { stage, afterStageId }: { stage: Stage; afterStageId?: string },
-      ) => addStage(database, { courseId, lessonId, afterStageId }, stage),
-    ).mutate,
+    add: adding.mutate,
+    isAdding: adding.isPending,
     copy: useCourseEdit(courseId, (database, { stageId, to }: Transfer) =>
       duplicateStage(database, stageId, to),
     ).mutate,

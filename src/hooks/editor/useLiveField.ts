@@ -24,6 +24,7 @@ export function useLiveField<Value>(
   const errorText = useErrorText();
   const [typing, setTyping] = useState<{
     text: string;
+    sent: Value;
     error?: string;
     stay: { before: Value };
   } | null>(null);
@@ -32,7 +33,7 @@ export function useLiveField<Value>(
   const [seen, setSeen] = useState({ value, typing });
   if (seen.value !== value || seen.typing !== typing) {
     setSeen({ value, typing });
-    if (seen.typing === typing) {
+    if (seen.typing === typing && value !== typing?.sent) {
       setTyping(null);
     }
   }
@@ -40,11 +41,12 @@ export function useLiveField<Value>(
   function onChangeText(text: string) {
     const stay = typing?.stay ?? { before: value };
     try {
-      onChange(read(text), stay);
-      setTyping({ text, stay });
+      const sent = read(text);
+      onChange(sent, stay);
+      setTyping({ text, sent, stay });
     } catch (error) {
       onChange(stay.before, stay);
-      setTyping({ text, stay, error: errorText(error) });
+      setTyping({ text, sent: stay.before, stay, error: errorText(error) });
     }
   }
 

@@ -54,6 +54,7 @@ export function useStageSwitching(editor: EditorSession) {
 
   return {
     stages,
+    isAdding: edits.isAdding,
     defaultTitle,
     hasRoom,
     addNext,

@@ -41,7 +41,9 @@ function parseJson(text: string): unknown {
     return JSON.parse(json);
   } catch {
     throw new UserError(
-      /^{|schemaVersion/.test(json) ? 'media.file.brokenJson' : 'rules.notACourse',
+      /^{|schemaVersion/.test(json)
+        ? 'media.file.brokenJson'
+        : 'rules.notACourse',
     );
   }
 }

@@ -1,7 +1,8 @@
 const STEPS = 16;
 
 export async function centerOf(locator) {
-  await locator.tap({ trial: true });
+  // This also waits until it has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

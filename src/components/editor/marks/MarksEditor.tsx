@@ -2,17 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Alignment } from '../../../course/types';
 import { useOverlayLayer } from '../../../hooks/common/useOverlays';
-import { useCourseEdit } from '../../../hooks/course/useCourseData';
+import { useSaveAlignment } from '../../../hooks/course/useLessons';
 import type { StageSpace } from '../../../hooks/stage/useStageSpace';
 import {
   anchorBetween,
   measureMarks,
   type MarkPoints,
 } from '../../../scene/anchor';
-import {
-  saveAlignment,
-  type LessonRef,
-} from '../../../storage/courses/lessons';
+import type { LessonRef } from '../../../storage/courses/lessons';
 import { MarkTapping } from '../../stage/MarkTapping';
 import { MarksSheet } from './MarksSheet';
 
@@ -35,16 +32,13 @@ export function MarksEditor({
   const { t } = useTranslation();
   const [alignment, setAlignment] = useState(stored);
   const [isMeasuring, setMeasuring] = useState(false);
-  const saving = useCourseEdit(
-    lesson.courseId,
-    (database, next: Alignment | null) => saveAlignment(database, lesson, next),
-  );
+  const save = useSaveAlignment(lesson);
   const stopMeasuring = () => setMeasuring(false);
   useOverlayLayer(isMeasuring ? stopMeasuring : null);
 
   function change(next: Alignment | null) {
     setAlignment(next);
-    saving.mutate(next);
+    save(next);
   }
 
   function startMeasuring() {
