@@ -28,6 +28,9 @@ export async function exportResults(
   await sharing.shareFile(path, 'text/csv');
 }
 
+export const wrongTapsPerRun = ({ wrongTaps, runs }: StageFigures) =>
+  runs && wrongTaps / runs;
+
 /** Where a run meets the most wrong taps; among equals, where it takes longest. */
 export function hardestStage(
   stages: readonly StageFigures[],
@@ -35,7 +38,7 @@ export function hardestStage(
   const reached = stages.filter(({ runs }) => runs > 0);
   reached.sort(
     (a, b) =>
-      b.wrongTaps / b.runs - a.wrongTaps / a.runs ||
+      wrongTapsPerRun(b) - wrongTapsPerRun(a) ||
       b.averageActiveMs - a.averageActiveMs,
   );
   return reached.length > 1 ? reached[0] : undefined;

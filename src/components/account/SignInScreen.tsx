@@ -1,10 +1,12 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../hooks/account/useCloud';
 import { useSignIn } from '../../hooks/account/useSignIn';
-import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { StateMessage } from '../common/StateMessage';
 import { Screen } from '../layout/Screen';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -20,9 +22,13 @@ export function SignInScreen() {
       )}
       {sent ? (
         <>
-          <AppText tone="secondary">
-            {t(`account.signIn.sentBy.${sent.channel}`, { email: sent.email })}
-          </AppText>
+          <StateMessage
+            icon={MailOpen}
+            title={t('account.signIn.enterCode')}
+            message={t(`account.signIn.sentBy.${sent.channel}`, {
+              email: sent.email,
+            })}
+          />
           <CodeForm
             confirmLabel={t('account.signIn.title')}
             onConfirm={code => verify(sent.email, code)}
@@ -37,9 +43,11 @@ export function SignInScreen() {
         </>
       ) : (
         <>
-          <AppText tone="secondary">
-            {t(user ? 'account.expired' : 'account.signIn.why')}
-          </AppText>
+          <StateMessage
+            icon={KeyRound}
+            title={t('account.signIn.welcome')}
+            message={t(user ? 'account.expired' : 'account.signIn.why')}
+          />
           <EmailForm requestCode={requestCode} />
         </>
       )}

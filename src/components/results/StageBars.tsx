@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { wrongTapsPerRun } from '../../cloud/results/authorResults';
 import { colors, radii, sizes, space, textColors } from '../../config/theme';
 import type { StageFigures } from '../../course/api/results';
 import { useFormats } from '../../hooks/common/useFormats';
@@ -9,7 +10,7 @@ import { ProgressBar } from '../common/ProgressBar';
 interface StageBarsProps {
   stage: StageFigures;
   /** What a full bar stands for. */
-  scale: { ms: number; taps: number };
+  scale: { ms: number; tapsPerRun: number };
   isHardest: boolean;
 }
 
@@ -26,7 +27,7 @@ export function StageBars({ stage, scale, isHardest }: StageBarsProps) {
     },
     {
       label: t('results.chart.wrongTaps', { count: wrongTaps }),
-      fraction: wrongTaps / scale.taps,
+      fraction: wrongTapsPerRun(stage) / scale.tapsPerRun,
       color: colors.wrong,
     },
   ];
@@ -41,17 +42,23 @@ export function StageBars({ stage, scale, isHardest }: StageBarsProps) {
           {t(wrongTaps > 0 ? 'results.chart.hardest' : 'results.chart.slowest')}
         </AppText>
       )}
-      <AppText size="small" weight="medium" numberOfLines={2}>
-        {`${stage.lessonNumber}.${stage.stageNumber} ${stage.title}`}
-      </AppText>
-      {stage.runs === 0 ? (
-        <AppText size="caption" tone="secondary">
-          {t('results.chart.notReached')}
+      <View style={styles.halves}>
+        <AppText
+          size="small"
+          weight="medium"
+          numberOfLines={2}
+          style={styles.half}
+        >
+          {`${stage.lessonNumber}.${stage.stageNumber} ${stage.title}`}
         </AppText>
-      ) : (
-        <View style={styles.bars}>
+        <AppText size="caption" tone="secondary">
+          {t('results.runs', { count: stage.runs })}
+        </AppText>
+      </View>
+      {stage.runs > 0 && (
+        <View style={styles.halves}>
           {bars.map(bar => (
-            <View key={bar.color} style={styles.bar}>
+            <View key={bar.color} style={styles.half}>
               <View aria-hidden>
                 <ProgressBar {...bar} />
               </View>
@@ -76,6 +83,6 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   hardest: { borderColor: colors.accent },
-  bars: { flexDirection: 'row', gap: space.gap, paddingTop: sizes.border },
-  bar: { flex: 1, gap: space.hair },
+  halves: { flexDirection: 'row', gap: space.gap },
+  half: { flex: 1, gap: space.hair },
 });

@@ -3,7 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { hardestStage } from '../../cloud/results/authorResults';
+import {
+  hardestStage,
+  wrongTapsPerRun,
+} from '../../cloud/results/authorResults';
 import { colors, radii, space } from '../../config/theme';
 import type { StageFigures } from '../../course/api/results';
 import { AppText } from '../common/AppText';
@@ -28,9 +31,10 @@ export function StageChart({ stages }: StageChartProps) {
   const page = Math.floor(Math.min(inView, stages.length - 1) / PAGE_SIZE);
   const first = page * PAGE_SIZE;
   const end = Math.min(first + PAGE_SIZE, stages.length);
-  const most = (figure: 'averageActiveMs' | 'wrongTaps') =>
-    Math.max(1, ...stages.map(stage => stage[figure]));
-  const scale = { ms: most('averageActiveMs'), taps: most('wrongTaps') };
+  const scale = {
+    ms: Math.max(1, ...stages.map(stage => stage.averageActiveMs)),
+    tapsPerRun: Math.max(1, ...stages.map(wrongTapsPerRun)),
+  };
 
   return (
     <View style={styles.chart}>

@@ -8,6 +8,7 @@ import { useNeedsConnection } from '../../hooks/account/useCloud';
 import { useBackupState } from '../../hooks/sharing/useBackup';
 import { useBackupList } from '../../hooks/sharing/useBackupList';
 import type { CourseSummary } from '../../storage/courses/courses';
+import { CourseCheckRow } from '../check/CourseCheckRow';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ListRow } from '../common/ListRow';
@@ -52,6 +53,7 @@ export function AuthorActions({ course }: AuthorActionsProps) {
         hint={t('sharing.backup.orExport')}
         onPress={() => openSheet('backup')}
       />
+      <CourseCheckRow courseId={course.id} />
       {record?.remoteVersion ? (
         <ListRow
           icon={ChartColumn}

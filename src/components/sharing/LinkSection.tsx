@@ -6,6 +6,7 @@ import { useNeedsConnection } from '../../hooks/account/useCloud';
 import { useBackupState } from '../../hooks/sharing/useBackup';
 import type { Publishing } from '../../hooks/sharing/usePublishing';
 import { FailureBanner } from '../account/FailureBanner';
+import { CourseCheckSheet } from '../check/CourseCheckSheet';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -29,6 +30,8 @@ export function LinkSection({
   const { publish, isBusy, error, send, stop } = publishing;
   const needsConnection = useNeedsConnection();
   const [isStopping, setStopping] = useState(false);
+  const [isChecking, setChecking] = useState(false);
+  const checkAndPublish = () => setChecking(true);
   const share = record?.share;
   const mainVariant = isMain ? 'primary' : 'secondary';
   const hasChanges = linkStatus === 'changed';
@@ -53,7 +56,7 @@ export function LinkSection({
             icon={Upload}
             label={t('sharing.link.publish')}
             busy={isBusy}
-            onPress={publish}
+            onPress={checkAndPublish}
             {...needsConnection}
           />
         </>
@@ -64,7 +67,7 @@ export function LinkSection({
           icon={Share2}
           label={t('sharing.link.share')}
           busy={isBusy && !hasChanges}
-          onPress={share ? () => send(share) : publish}
+          onPress={share ? () => send(share) : checkAndPublish}
           {...needsConnection}
         />
         {share && (
@@ -76,6 +79,13 @@ export function LinkSection({
           />
         )}
       </ButtonRow>
+      {isChecking && (
+        <CourseCheckSheet
+          courseId={courseId}
+          onShare={publish}
+          onClose={() => setChecking(false)}
+        />
+      )}
       {isStopping && (
         <ConfirmDialog
           title={t('sharing.link.stopQuestion')}

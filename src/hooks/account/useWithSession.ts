@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { CloudError } from '../../cloud/CloudError';
 import type { Session } from '../../cloud/connection';
 import { useCloud } from './useCloud';
 
@@ -9,7 +10,13 @@ export function useWithSession() {
   const navigation = useNavigation();
   return useCallback(
     <Result>(work: (session: Session) => Promise<Result>) =>
-      gate.pass(() => navigation.navigate('SignIn'), work),
+      gate.pass(() => {
+        // Once the user has moved on to another screen, the work may not interrupt it.
+        if (!navigation.isFocused()) {
+          throw new CloudError('cancelled');
+        }
+        navigation.navigate('SignIn');
+      }, work),
     [gate, navigation],
   );
 }

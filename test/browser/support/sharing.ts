@@ -1,5 +1,52 @@
+import {
+  createCourse,
+  createElement,
+  createLesson,
+  createStage,
+} from '../../../src/course/create';
+import { newAddress, signInFromHome } from './account';
+import { importCourse } from './courses';
 import { button, heading, tap, text, type } from './screen';
 import { expect } from './test';
+
+export const TITLE = 'Valve Basics';
+
+const part = (name, posX, tapRole = 'none') =>
+  createElement({
+    kind: 'shape',
+    shape: 'cube',
+    name,
+    posX,
+    posY: 0.1,
+    tapRole,
+  });
+
+/** A stage to look at, and then a question whose answer is the inlet. */
+export function valveCourse(title = TITLE) {
+  const stages = [
+    createStage({
+      title: 'Look',
+      instruction: 'This is the valve.',
+      elements: [part('Valve', 0)],
+    }),
+    createStage({
+      title: 'Find the inlet',
+      instruction: 'Which is the inlet?',
+      elements: [part('Inlet', -0.2, 'required'), part('Outlet', 0.2, 'wrong')],
+    }),
+  ];
+  return createCourse({
+    title,
+    lessons: [createLesson({ title: 'Parts', stages })],
+  });
+}
+
+/** From Home to the details of the valve course, signed in. Gives the account's address. */
+export async function becomeAuthor(page, title) {
+  const email = await signInFromHome(page, newAddress('author'));
+  await importCourse(page, valveCourse(title));
+  return email;
+}
 
 export const sheet = page =>
   page.getByRole('dialog', { name: 'Share and back up' });
