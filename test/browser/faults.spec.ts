@@ -53,12 +53,12 @@ test('an edit that meets a full disk is shown as unsaved, and is saved once ther
   await page.evaluate(() => globalThis.device.database.query('VACUUM'));
   await allowPages(1);
   await addElement(page, 'Text', { look: { Text: '🔧'.repeat(1000) } });
-  await tap(page, 'Duplicate', 'Back');
+  await tap(page, ...Array(4).fill('Duplicate'), 'Back');
   await expect(
     text(page, /^Not saved: this phone is out of storage/),
   ).toBeVisible();
 
   await allowPages(1_000_000);
-  await expect(button(page, /^1 Stage 1 2 elements/)).toBeVisible();
+  await expect(button(page, /^1 Stage 1 5 elements/)).toBeVisible();
   await expect(text(page, /^Not saved/)).toHaveCount(0);
 });

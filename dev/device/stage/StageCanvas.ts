@@ -39,7 +39,7 @@ export class StageCanvas {
 
   constructor(
     private readonly holder: HTMLElement,
-    private readonly props: Omit<StageViewProps, 'ref'>,
+    readonly props: Omit<StageViewProps, 'ref'>,
   ) {
     const layer = () => new NodeLayer(this.requestDraw);
     this.layers = { nodes: layer(), ground: layer(), guides: layer() };

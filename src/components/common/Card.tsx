@@ -31,7 +31,11 @@ export function Card({
 }: CardProps) {
   return (
     <View style={styles.cell}>
-      <Touchable onPress={onPress} style={[styles.card, { borderColor }]}>
+      <Touchable
+        testID="card"
+        onPress={onPress}
+        style={[styles.card, { borderColor }]}
+      >
         {picture}
         <View style={styles.words}>
           <AppText weight="bold" numberOfLines={titleLines}>
