@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { PickedFile } from '../../device/pickers';
 import {
   admitFiles,
@@ -18,12 +19,21 @@ export function useMediaImport(courseId: string) {
   const toast = useToast();
   const errorText = useErrorText();
 
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  const announce = ({ fileName, fault }: Refusal) =>
+    toast(`${fileName}: ${errorText(fault)}`, { isError: true });
+
   function onSettled(refusal: Refusal | null) {
     void courseChanged(courseId);
     if (refusal) {
-      toast(`${refusal.fileName}: ${errorText(refusal.fault)}`, {
-        isError: true,
-      });
+      announce(refusal);
     }
   }
 
@@ -32,6 +42,10 @@ export function useMediaImport(courseId: string) {
     add: useCourseEdit(courseId, async (_, picked: PickedFile[]) => {
       const { refusals, finish } = await admitFiles(device, courseId, picked);
       void finish(onSettled);
+      // A picker can take so long over a large file that the sheet has been closed by now.
+      if (!isOpen.current) {
+        refusals.forEach(announce);
+      }
       return refusals;
     }),
     /** Gives false if the file has to be picked again. */
