@@ -110,15 +110,23 @@ test('names a material only once Viro has it, also after a new navigator', async
 test('draws text in any script as a picture, shot once and freed at the end', async () => {
   RNViewShot.captureRef.mockRejectedValueOnce(new Error('No view found'));
   const fields = { kind: 'text', text: 'أغلق 阀 🔧' };
-  await showStage([nodeOf('one', fields), nodeOf('twin', fields)]);
+  const { change } = await showStage([
+    nodeOf('one', fields),
+    nodeOf('twin', fields),
+  ]);
   const uris = nativeViews('VRTImage').map(({ props }) => props.source.uri);
   expect(uris).toEqual(
     Array(4).fill(expect.stringMatching(/^file:\/\/\/shots\/\d+\.png$/)),
   );
   expect(nativeViews('VRTText')).toHaveLength(0);
 
+  await change({ nodes: [nodeOf('one', { ...fields, text: 'Edited' })] });
+  expect(nativeProps('VRTImage').source.uri).toBe(uris[0]);
+  await settle();
+  expect(nativeProps('VRTImage').source.uri).not.toBe(uris[0]);
+
   screen.unmount();
-  expect(RNViewShot.releaseCapture).toHaveBeenCalledTimes(1);
+  expect(RNViewShot.releaseCapture).toHaveBeenCalledTimes(2);
 });
 
 test('only ever adds slots at the end, and redraws only what changed', async () => {

@@ -27,8 +27,13 @@ function keyOf(label: LabelBody): string {
   return key;
 }
 
+/** The label's picture: none at first, and the last one while an edit is being shot. */
 export function useLabelPicture(label: LabelBody) {
-  const file = useContext(FilesContext)[keyOf(label)];
+  const latest = useContext(FilesContext)[keyOf(label)];
+  const [file, setFile] = useState(latest);
+  if (latest && latest !== file) {
+    setFile(latest);
+  }
   // A shot is a path on iOS, and a URI on Android.
   return file && toFileUri(toPath(file));
 }
