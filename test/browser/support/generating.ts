@@ -11,12 +11,12 @@ const chooseCount = (page, group, count) =>
 export async function requestCourse(
   page,
   topic,
-  { lessons = 2, stages = 3 } = {},
+  { lessons = 2, stagesPerLesson = 3 } = {},
 ) {
   await tap(page, 'Generate with AI');
   await type(page, 'Topic', topic);
   await chooseCount(page, 'Lessons', lessons);
-  await chooseCount(page, 'Stages per lesson', stages);
+  await chooseCount(page, 'Stages per lesson', stagesPerLesson);
   await tap(page, 'Generate');
   await signIn(page);
 }
