@@ -3,10 +3,11 @@ import type { Files } from '../device/files';
 
 // How SQLite, Android, iOS and browsers word it. Their libraries give no common code.
 const DISK_FULL =
-  /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space|out of space|quota|NSCocoaErrorDomain:640|NSPOSIXErrorDomain:28/i;
 
 export function isDiskFull(error: unknown): boolean {
-  return DISK_FULL.test(String(error));
+  // iOS words its errors in the phone's language, so there only the code tells.
+  return DISK_FULL.test(`${(error as { code?: unknown })?.code} ${error}`);
 }
 
 /** Refuses long work at its start, rather than when the disk has filled up. */

@@ -1,31 +1,21 @@
-import type {
-  MediaTools,
-  PixelRect,
-  PixelSize,
-} from '../../../src/device/mediaTools';
-import { openFile, writeFile } from './opfs';
+import { transfer, wrap, type Remote } from 'comlink';
+import type { MediaTools, PixelRect } from '../../../src/device/mediaTools';
+import { openFile } from './opfs';
 import { paintPage, withPdf } from './pdf';
+import type { SavePicture } from './pictures.worker';
 
 const POSTER_SIDE = 1024;
 
-async function savePicture(
-  picture: ImageBitmap,
-  path: string,
-  format: 'jpeg' | 'png',
-  maxSide = Infinity,
-): Promise<PixelSize> {
-  const scale = Math.min(1, maxSide / Math.max(picture.width, picture.height));
-  const width = Math.max(1, Math.round(picture.width * scale));
-  const height = Math.max(1, Math.round(picture.height * scale));
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(picture, 0, 0, width, height);
-  picture.close();
-  const type = `image/${format}`;
-  await writeFile(path, await canvas.convertToBlob({ type, quality: 0.85 }));
-  return { width, height };
-}
+let encoder: Remote<SavePicture> | undefined;
+
+const savePicture: SavePicture = (picture, ...options) => {
+  encoder ??= wrap<SavePicture>(
+    new Worker(new URL('./pictures.worker.ts', import.meta.url), {
+      type: 'module',
+    }),
+  );
+  return encoder(transfer(picture, [picture]), ...options);
+};
 
 async function firstFrame(path: string): Promise<ImageBitmap> {
   const src = URL.createObjectURL(await openFile(path));
