@@ -48,7 +48,7 @@ try {
     () => services,
   ).catch(blame('HOST, PORT'));
   const toldToStop = new Promise(resolve => {
-    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   logger.info({ url: server.url }, 'Listening');
 

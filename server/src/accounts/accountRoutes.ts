@@ -1,10 +1,6 @@
 import type { Express, Response } from 'express';
 import Joi from 'joi';
-import {
-  oneTimeCodeSchema,
-  phoneSchema,
-  type Account,
-} from '../../../src/course/api/account';
+import { phoneSchema, type Account } from '../../../src/course/api/account';
 import { ApiError } from '../http/ApiError';
 import { readJson } from '../http/input';
 import { countUse } from '../limits/rateLimits';
@@ -13,7 +9,7 @@ import { requireSms, textCode } from '../messages/sendCode';
 import type { Services } from '../Services';
 import { phrasesFor } from '../text/phrases';
 import { eraseAccount } from './eraseAccount';
-import { issueCode, purposes, redeemCode } from './oneTimeCodes';
+import { guessSchema, issueCode, purposes, redeemCode } from './oneTimeCodes';
 import { notSignedIn, userIdOf } from './sessions';
 import { Users, type UserRow } from './tables';
 import { describeUser } from './users';
@@ -23,7 +19,7 @@ const newPhoneSchema = Joi.object<{ phone: string }>({
 });
 
 const confirmationSchema = Joi.object<{ code: string }>({
-  code: oneTimeCodeSchema.required(),
+  code: guessSchema,
 });
 
 export function accountRoutes(app: Express, services: Services): void {

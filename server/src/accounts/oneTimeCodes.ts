@@ -1,9 +1,19 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
-import { ONE_TIME_CODE } from '../../../src/course/api/account';
+import Joi from 'joi';
+import {
+  ONE_TIME_CODE,
+  oneTimeCodeSchema,
+} from '../../../src/course/api/account';
 import type { Services } from '../Services';
 import { sha256 } from '../sha256';
 import { later, MINUTE } from '../time';
 import { OneTimeCodes } from './tables';
+
+/** A text that is not six digits is a wrong code like any other, not a malformed request. */
+export const guessSchema = Joi.alternatives(
+  oneTimeCodeSchema,
+  Joi.string().max(100),
+).required();
 
 /** What a code proves. It is hashed, so that asking for a code stores no address. */
 export const purposes = {

@@ -3,7 +3,6 @@ import Joi from 'joi';
 import {
   CODE_CHANNELS,
   emailSchema,
-  oneTimeCodeSchema,
   type CodeChannel,
   type SignedIn,
 } from '../../../src/course/api/account';
@@ -13,7 +12,7 @@ import { countUse, refundUse } from '../limits/rateLimits';
 import { mailCode, requireSms, textCode } from '../messages/sendCode';
 import type { Services } from '../Services';
 import { phrasesFor } from '../text/phrases';
-import { issueCode, purposes, redeemCode } from './oneTimeCodes';
+import { guessSchema, issueCode, purposes, redeemCode } from './oneTimeCodes';
 import { endSession, startSession } from './sessions';
 import { Users } from './tables';
 import { describeUser, findOrCreateUser } from './users';
@@ -27,7 +26,7 @@ const codeRequestSchema = Joi.object<{ email: string; channel: CodeChannel }>({
 
 const verificationSchema = Joi.object<{ email: string; code: string }>({
   email: emailSchema.required(),
-  code: oneTimeCodeSchema.required(),
+  code: guessSchema,
 });
 
 export function signInRoutes(app: Express, services: Services): void {

@@ -26,7 +26,7 @@ export async function findOrCreateUser(
 
 /**
  * Runs a transaction that holds the account's row. Every change to an account's backups, links
- * and media goes through here, so none of them can race another, on any server. Keep slow work
+ * and media takes this lock, so none of them can race another, on any server. Keep slow work
  * outside, and inside it reach the database only through `manager`.
  */
 export function withAccountLock<Result>(

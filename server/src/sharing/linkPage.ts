@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { formatShareCode } from '../../../src/course/api/sharing';
 import { BRAND } from '../text/brand';
 import type { Phrases } from '../text/en';
 
@@ -39,7 +40,7 @@ function invitation(code: string, text: Phrases['linkPage']): string {
 <p>${escapeHtml(text.explanation)}</p>
 <a href="benchstep://s/${escapeHtml(code)}">${escapeHtml(text.open)}</a>
 <p>${escapeHtml(text.byHand)}</p>
-<code translate="no">${escapeHtml(code)}</code>`;
+<code translate="no">${escapeHtml(formatShareCode(code))}</code>`;
 }
 
 function apology(text: Phrases['linkPage']): string {

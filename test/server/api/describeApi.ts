@@ -3,6 +3,7 @@ import { describeBackups } from './backups';
 import { describeBadRequests } from './badRequests';
 import { describeMedia } from './media';
 import { describeResults } from './results';
+import { describeResultsExport } from './resultsExport';
 import { describeSharing } from './sharing';
 import { describeSignIn } from './signIn';
 
@@ -14,5 +15,6 @@ export function describeApi(site) {
   describeMedia(site);
   describeSharing(site);
   describeResults(site);
+  describeResultsExport(site);
   describeBadRequests(site);
 }

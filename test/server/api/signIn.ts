@@ -63,6 +63,14 @@ export function describeSignIn(site) {
       },
     );
 
+    test('a code with a digit missing is simply wrong', async () => {
+      const email = newEmail();
+      const code = await site.requestCode(email);
+      expect((await site.verify(email, code.slice(1))).outcome).toBe(
+        '401 wrong_code',
+      );
+    });
+
     test('a code is good only for its own address', async () => {
       const code = await site.requestCode(newEmail());
       expect((await site.verify(newEmail(), code)).outcome).toBe(
