@@ -5,6 +5,7 @@ import { userIdOf } from '../accounts/sessions';
 import { withAccountLock } from '../accounts/users';
 import { readBody } from '../http/input';
 import { sendGzippedJson } from '../http/output';
+import { createTurns } from '../limits/turns';
 import { markFileUse } from '../media/collection';
 import type { Services } from '../Services';
 import { sharesByCourse } from '../sharing/publish';
@@ -14,9 +15,12 @@ import { Backups } from './tables';
 
 /** Room for the fields around the course. */
 const ENVELOPE_BYTES = 1024;
+/** A body is held in memory, so one account may not have any number of them read at once. */
+const BODIES_AT_ONCE = 4;
 
 export function backupRoutes(app: Express, services: Services): void {
   const { database, clock } = services;
+  const inTurn = createTurns(BODIES_AT_ONCE);
 
   app.get('/courses', async (_request, response) => {
     const ownerId = userIdOf(response);
@@ -40,10 +44,10 @@ export function backupRoutes(app: Express, services: Services): void {
     .put(async (request, response) => {
       const course = courseKeyOf(request, response);
       const limit = MAX_COURSE_BYTES + ENVELOPE_BYTES;
-      const body = await readBody(request, response, limit);
-      response.json({
-        remoteVersion: await saveBackup(services, course, body),
-      });
+      const remoteVersion = await inTurn(course.ownerId, async () =>
+        saveBackup(services, course, await readBody(request, response, limit)),
+      );
+      response.json({ remoteVersion });
     })
     .get(async (request, response) => {
       const course = courseKeyOf(request, response);
