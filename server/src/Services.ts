@@ -7,8 +7,6 @@ import type { CoursePacker } from './backups/coursePacker';
 import type { MediaStore } from './media/stores/MediaStore';
 import type { Mailer, SmsSender } from './messages/senders';
 
-export type Clock = () => Date;
-
 /** What differs from one installation to the next. */
 export interface Policy {
   /** Where phones reach the server, without a slash at the end. */
@@ -39,7 +37,7 @@ export interface Services {
   sms: SmsSender | null;
   courseWriter: CourseWriter | null;
   coursePacker: CoursePacker;
-  clock: Clock;
+  clock: () => Date;
   logger: Logger;
   policy: Policy;
 }

@@ -1,5 +1,5 @@
 /** What a learner did in one stage, summed over every visit of the run. */
-export interface StageReport {
+interface StageReport {
   /** The stage's id in the published course. */
   stageId: string;
   activeMs: number;

@@ -80,7 +80,7 @@ export async function startSeaweed(triesLeft = 3) {
         PATH: process.env.PATH,
         HOME: folder,
         TMPDIR: folder,
-        // A new master waits 15 s before it makes a second volume.
+        // One volume a bucket; the usual seven would use up its eight.
         WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
       },
       stdio: ['ignore', 'ignore', 'pipe'],
@@ -124,7 +124,10 @@ export async function startSeaweed(triesLeft = 3) {
   await whenReady(() =>
     s3.headBucket({ Bucket }).catch(() => s3.createBucket({ Bucket })),
   );
-  await whenReady(() => s3.putObject({ Bucket, Key: 'ready', Body: 'yes' }));
+  const write = () => s3.putObject({ Bucket, Key: 'ready', Body: 'yes' });
+  // A new master takes one write, and then refuses others until it is 15 s old.
+  await whenReady(write);
+  await whenReady(write);
   await whenReady(() => s3.deleteObject({ Bucket, Key: 'ready' }));
   if (weed.exitCode !== null) {
     // Another program may have taken a port in the meantime.
