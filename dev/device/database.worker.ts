@@ -17,11 +17,18 @@ const database: Database = {
     ) as Row[];
   },
   async batch(statements) {
-    (await opened).transaction(connection => {
-      for (const [sql, bind] of statements) {
-        connection.exec({ sql, bind });
+    const connection = (await opened).exec('BEGIN');
+    try {
+      statements.forEach(([sql, bind]) => connection.exec({ sql, bind }));
+      connection.exec('COMMIT');
+    } catch (failure) {
+      try {
+        connection.exec('ROLLBACK');
+      } catch {
+        // A full disk has rolled back already, and that failure is the one to report.
       }
-    });
+      throw failure;
+    }
   },
 };
 

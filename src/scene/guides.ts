@@ -52,14 +52,13 @@ function markerNode(
 
 /** One line that snakes over the floor, first one way and then the other. */
 export function floorNode(): SceneNode {
-  const rows = Array.from({ length: FLOOR_SQUARES + 1 }, (_, row): Vec3[] => {
-    const z = FLOOR_HALF_WIDTH * ((2 * row) / FLOOR_SQUARES - 1);
-    const x = row % 2 === 0 ? FLOOR_HALF_WIDTH : -FLOOR_HALF_WIDTH;
-    return [
-      [-x, 0, z],
-      [x, 0, z],
-    ];
-  }).flat();
+  const ticks = Array.from(
+    { length: FLOOR_SQUARES + 1 },
+    (_, tick) => FLOOR_HALF_WIDTH * ((2 * tick) / FLOOR_SQUARES - 1),
+  );
+  const rows = ticks.flatMap((z, row) =>
+    ticks.map((x): Vec3 => [row % 2 === 0 ? x : -x, 0, z]),
+  );
   return lineNode(
     'floor',
     [...rows, ...rows.map(([x, y, z]): Vec3 => [-z, y, -x])],

@@ -10,6 +10,7 @@ import {
   mix,
   rotationMatrix,
   subtract,
+  toDegrees,
   transformed,
   type Solid,
 } from './space';
@@ -68,6 +69,14 @@ export function orbitRotation({
   return combineRotations([0, yaw, 0], [pitch, 0, 0]);
 }
 
+/** The stage stands above the eye's axis when the dock is tall, and tips further to be seen from above all the same. */
+function rotationAtSlope({ yaw, pitch }: Orbit, upwardSlope: number): Vec3 {
+  return orbitRotation({
+    yaw,
+    pitch: pitch + toDegrees(Math.atan(upwardSlope)),
+  });
+}
+
 /** Fits the solids, seen from the default orbit, into the part of the view that no control covers. */
 export function frameContent(
   solids: readonly Solid[],
@@ -84,7 +93,7 @@ export function frameContent(
   const reach = (free: number) =>
     (Math.max(LEAST_FREE_POINTS, free) * SHARE_OF_FREE_AREA) / 2 / focalLength;
 
-  const turn = rotationMatrix(orbitRotation(DEFAULT_ORBIT));
+  const turn = rotationMatrix(rotationAtSlope(DEFAULT_ORBIT, middleY));
   const away = Math.max(
     ...corners.map(corner => {
       const [x, y, z] = transformed(subtract(corner, pivot), turn);
@@ -116,7 +125,7 @@ export function previewRoot(
   { pivot, seenAt }: Framing,
   orbit: Orbit,
 ): Transform {
-  const rotation = orbitRotation(orbit);
+  const rotation = rotationAtSlope(orbit, seenAt[1] / -seenAt[2]);
   const zoomed = seenAt.map(metres => metres / orbit.zoom) as Vec3;
   return {
     position: subtract(zoomed, transformed(pivot, rotationMatrix(rotation))),

@@ -11,6 +11,7 @@ import type { Vec3 } from '../../../src/scene/types';
 
 const BENCH_TOP = 0.8;
 const EYE_HEIGHT = 1.45;
+const LOOKED_AT_HEIGHT = 0.66;
 const STEP_RADIANS = Math.PI / 12;
 
 type Furniture = [name: string, color: string, size: Vec3, center: Vec3];
@@ -74,7 +75,7 @@ export class Room {
       this.bearing,
       EYE_HEIGHT,
     );
-    camera.lookAt(0, BENCH_TOP, 0);
+    camera.lookAt(0, LOOKED_AT_HEIGHT, 0);
     camera.rotateOnWorldAxis(new Vector3(0, 1, 0), -this.gaze);
     camera.updateMatrixWorld();
   }

@@ -20,5 +20,5 @@ export function ButtonRow({ children }: ButtonRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  cell: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
 });

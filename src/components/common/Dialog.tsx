@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
 import { AppText } from './AppText';
+import { FormScroll } from './FormScroll';
 import { Heading } from './Heading';
 import { Overlay } from './Overlay';
 
@@ -32,10 +33,7 @@ export function Dialog({
       placement={styles.placement}
       panelStyle={styles.panel}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScroll contentContainerStyle={styles.content}>
         {picture}
         <Heading centered={!!picture}>{title}</Heading>
         {message ? (
@@ -44,7 +42,7 @@ export function Dialog({
           </AppText>
         ) : null}
         {children}
-      </ScrollView>
+      </FormScroll>
     </Overlay>
   );
 }

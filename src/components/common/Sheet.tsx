@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, space } from '../../config/theme';
 import { DiscardDialog } from './DiscardDialog';
+import { FormScroll } from './FormScroll';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -45,12 +46,9 @@ export function Sheet({
           </Heading>
           <IconButton bare icon={X} label={t('common.close')} onPress={close} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScroll contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScroll>
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </Overlay>
       {isAsking && (

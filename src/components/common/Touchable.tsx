@@ -49,5 +49,5 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.55 },
 });

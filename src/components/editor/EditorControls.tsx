@@ -93,6 +93,7 @@ export function EditorControls({ editor, space, onPlay }: EditorControlsProps) {
       header={
         <EditorHeader bench={bench} isEnabled={isEditing} onPlay={onPlay} />
       }
+      isQuiet={panel !== 'tools'}
       dock={isEditing ? panels[panel] : placing}
     >
       {isEditing && (panel === 'element' || panel === 'group') && (

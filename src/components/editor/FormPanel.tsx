@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../config/theme';
 import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useOverlayLayer } from '../../hooks/common/useOverlays';
+import { FormScroll } from '../common/FormScroll';
 import { Heading } from '../common/Heading';
 import { IconButton } from '../common/IconButton';
 import { Panel } from './Panel';
@@ -55,13 +56,13 @@ export function FormPanel({
         <IconButton bare icon={X} label={t('common.close')} onPress={onClose} />
       </View>
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <ScrollView
+      <FormScroll
         key={scrollKey}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </FormScroll>
     </Panel>
   );
 }

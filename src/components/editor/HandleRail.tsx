@@ -97,7 +97,12 @@ function Handle({
 }
 
 const styles = StyleSheet.create({
-  rail: { position: 'absolute', right: space.gutter, bottom: space.tight },
+  rail: {
+    position: 'absolute',
+    flexDirection: 'column',
+    right: space.gutter,
+    bottom: space.tight,
+  },
   handle: {
     width: sizes.touch,
     height: sizes.touch,

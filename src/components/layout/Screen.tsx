@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../config/theme';
+import { FormScroll } from '../common/FormScroll';
 import { Heading } from '../common/Heading';
 import { IconButton } from '../common/IconButton';
 import { Backdrop } from './Backdrop';
@@ -49,12 +50,11 @@ export function Screen({
       {fill ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           contentContainerStyle={[styles.column, !footer && clearOfHomeBar]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
       {footer ? (
         <View style={[styles.column, clearOfHomeBar]}>{footer}</View>

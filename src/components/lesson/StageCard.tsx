@@ -18,6 +18,8 @@ interface StageCardProps {
   onOptions(): void;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function StageCard({
   courseId,
   stage,
@@ -27,7 +29,7 @@ export function StageCard({
   onOptions,
 }: StageCardProps) {
   const { t } = useTranslation();
-  const contents = `${t('course.stage.elements', { count: stage.elementCount })} · ${t('course.stage.triggers', { count: stage.triggerCount })}`;
+  const contents = `${t('course.stage.elements', { count: stage.elementCount })} · ${t('course.stage.triggers', { count: stage.triggerCount }).replace(' ', NO_BREAK_SPACE)}`;
   return (
     <Card
       picture={

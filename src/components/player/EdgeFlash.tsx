@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { colors } from '../../config/theme';
 import { useEntrance } from '../../hooks/common/useEntrance';
+import { useIsRecent } from '../../hooks/common/useIsRecent';
 import type { TapOutcome } from '../../playback/stagePlay';
 import { isMistake } from '../../playback/taps';
 
@@ -14,12 +14,7 @@ const GLOW_MS = 700;
 
 // A red glow round the screen after a mistake, which a learner notices in a loud workshop too.
 export function EdgeFlash({ tap }: EdgeFlashProps) {
-  const [fadedTap, setFadedTap] = useState(tap);
-  useEffect(() => {
-    const timer = setTimeout(() => setFadedTap(tap), GLOW_MS);
-    return () => clearTimeout(timer);
-  }, [tap]);
-  return tap !== fadedTap && isMistake(tap?.verdict) && <Glow />;
+  return useIsRecent(tap, GLOW_MS) && isMistake(tap?.verdict) && <Glow />;
 }
 
 function Glow() {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { createStage } from '../../course/create';
+import { requiredTaps } from '../../course/triggerRules';
 import type { Stage } from '../../course/types';
 import { useAppActive } from '../../hooks/common/useAppActive';
 import { useDevice } from '../../hooks/common/useDevice';
@@ -30,6 +31,8 @@ interface PlayerProps {
   onPlayAgain(): void;
   children?(session: Session): ReactNode;
 }
+
+const FEEDBACK_HEIGHT = 48;
 
 // The learner's controls, laid over a stage surface.
 export function Player(props: PlayerProps) {
@@ -73,6 +76,9 @@ function PlayerSession({
             onJump={stageId => send({ type: 'jump', stageId })}
             onExit={onExit}
           />
+        }
+        headroom={
+          shown && requiredTaps(shown.stage).length > 0 ? FEEDBACK_HEIGHT : 0
         }
         dock={
           isPlaced ? (

@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { StageElement } from '../../course/types';
+import { useIsRecent } from '../../hooks/common/useIsRecent';
 import type { Visit } from '../../playback/session';
 import { isScored } from '../../playback/taps';
 import { Banner } from '../common/Banner';
@@ -14,6 +15,9 @@ interface TapFeedbackProps {
   visit: Visit;
   hinted: StageElement | null;
 }
+
+const LEAST_MS = 5000;
+const MS_PER_CHARACTER = 60;
 
 const LOOKS = {
   right: { icon: CircleCheck, tone: 'right' },
@@ -37,6 +41,11 @@ export function TapFeedback({
     verdict !== 'plain' && (verdict !== 'right' || isScored(stage));
   const message =
     lastTap?.feedback || (needsWords ? t(`player.verdict.${verdict}`) : '');
+  // It lies over the stage, so it goes once there has been ample time to read it.
+  const isBeingRead = useIsRecent(
+    lastTap,
+    LEAST_MS + message.length * MS_PER_CHARACTER,
+  );
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
@@ -50,7 +59,9 @@ export function TapFeedback({
           message={t('player.hint', { name: hinted.name })}
         />
       )}
-      {message ? <Banner {...LOOKS[verdict]} message={message} /> : null}
+      {message && isBeingRead ? (
+        <Banner {...LOOKS[verdict]} message={message} />
+      ) : null}
     </>
   );
 }

@@ -8,14 +8,15 @@ import { Banner } from '../common/Banner';
 
 interface StageBannerProps {
   space: StageSpace;
+  isQuiet?: boolean;
 }
 
 // Says why the room is not showing, or why the stage may have drifted.
-export function StageBanner({ space }: StageBannerProps) {
+export function StageBanner({ space, isQuiet }: StageBannerProps) {
   const { t } = useTranslation();
   const { permissions } = useDevice();
   const showError = useShowError();
-  if (space.access === 'denied') {
+  if (space.access === 'denied' && !isQuiet) {
     const action = {
       label: t('settings.title'),
       onPress: () => permissions.openSettings().catch(showError),

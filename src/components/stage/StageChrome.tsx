@@ -12,8 +12,12 @@ import { ViewButtons } from './ViewButtons';
 interface StageChromeProps {
   space: StageSpace;
   header: ReactNode;
+  /** Leaves out the notice that the camera is off, while the stage needs the room. */
+  isQuiet?: boolean;
   /** At the bottom, or in a sidebar in landscape. */
   dock: ReactNode;
+  /** Points above the dock that the preview keeps its content out of. */
+  headroom?: number;
   /** Over the part of the stage that is left free. */
   children?: ReactNode;
 }
@@ -22,6 +26,8 @@ interface StageChromeProps {
 export function StageChrome({
   space,
   header,
+  isQuiet,
+  headroom = 0,
   dock,
   children,
 }: StageChromeProps) {
@@ -56,12 +62,17 @@ export function StageChrome({
             ]}
           >
             <View style={[styles.header, styles.seeThrough]}>{header}</View>
-            <StageBanner space={space} />
+            <StageBanner space={space} isQuiet={isQuiet} />
           </View>
-          <View
-            onLayout={measure('free')}
-            style={[styles.rest, styles.seeThrough, styles.clipped]}
-          >
+          <View style={[styles.rest, styles.seeThrough, styles.clipped]}>
+            <View
+              onLayout={measure('free')}
+              style={[
+                styles.rest,
+                styles.seeThrough,
+                { marginBottom: headroom },
+              ]}
+            />
             {children}
             {space.mode === 'ar' && space.anchor && (
               <EdgeArrow handle={space.handle} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { Device } from '../../device/Device';
 import type { StageMode } from '../../device/stageRenderer';
@@ -21,6 +22,7 @@ async function findAccess(
 /** Chooses between AR and the 3D preview. The mode is null until that is known. */
 export function useStageMode() {
   const device = useDevice();
+  const isFocused = useIsFocused();
   const isActive = useAppActive();
   const [access, setAccess] = useState<CameraAccess | null>(null);
   const [preferredMode, setMode] = usePreference<StageMode>('stageMode', 'ar');
@@ -42,5 +44,6 @@ export function useStageMode() {
 
   const mode: StageMode | null =
     access === 'granted' ? (preferredMode ?? null) : access && 'preview';
-  return { access, mode, setMode };
+  // A phone has one renderer, so a stage that another screen covers gives it up.
+  return { access, mode: isFocused ? mode : null, setMode };
 }

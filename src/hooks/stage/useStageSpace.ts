@@ -39,7 +39,7 @@ export function useStageSpace() {
 
   // Each AR session has a world of its own, in which an earlier anchor means nothing.
   useEffect(() => {
-    if (mode === 'preview') {
+    if (mode !== 'ar') {
       setAnchor(null);
       setTracking('starting');
     }

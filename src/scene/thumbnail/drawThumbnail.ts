@@ -33,17 +33,26 @@ export type ThumbnailMark =
 /** Takes a point of the stage into the drawing, with its nearness as the third number. */
 type Projector = (point: Vec3) => Vec3;
 
+interface View {
+  angles: Vec3;
+  project: Projector;
+}
+
 type Solid = Extract<NodeBody, { type: 'shape' }>;
 
-const VIEW = orbitRotation({ yaw: -20, pitch: 16 });
+const FROM_THE_SIDE = orbitRotation({ yaw: -20, pitch: 16 });
+const FROM_THE_FRONT = orbitRotation({ yaw: 0, pitch: 16 });
 const FILL = 0.94;
 const SHADES = 7;
 
 /** With this many solid parts there is a prop to recognise, and words too small to read only hide it. */
 const PARTS_OF_A_PROP = 3;
 
-function fitProjector(nodes: readonly SceneNode[]): Projector {
-  const view = rotationMatrix(VIEW);
+function fitProjector(
+  nodes: readonly SceneNode[],
+  viewAngles: Vec3,
+): Projector {
+  const view = rotationMatrix(viewAngles);
   const box = boxAround(
     nodes.flatMap(cornersOf).map(corner => transformed(corner, view)),
   );
@@ -79,11 +88,11 @@ function fillSolid(
   { transform }: SceneNode,
   { shape, stretch }: Solid,
   firstPaint: number,
-  project: Projector,
+  { angles, project }: View,
 ): void {
   const { positions, normals, indices } = roughMesh(shape);
   const matrix = matrixOf(transform);
-  const turn = rotationMatrix(combineRotations(transform.rotation, VIEW));
+  const turn = rotationMatrix(combineRotations(transform.rotation, angles));
   const points = positions.map((position, index): RasterPoint => {
     const seen = project(transformed(multiply(position, stretch), matrix));
     const normal = normalized(
@@ -104,10 +113,7 @@ function fillSolid(
   }
 }
 
-function regionMarks(
-  nodes: readonly SceneNode[],
-  project: Projector,
-): ThumbnailMark[] {
+function regionMarks(nodes: readonly SceneNode[], view: View): ThumbnailMark[] {
   const raster = new DepthRaster(
     THUMBNAIL.width,
     THUMBNAIL.height / THUMBNAIL.rowHeight,
@@ -123,7 +129,7 @@ function regionMarks(
         node,
         solid,
         palette.indexOf(solid.color) * SHADES,
-        project,
+        view,
       );
     }
   }
@@ -156,7 +162,8 @@ export function drawThumbnail(nodes: readonly SceneNode[]): ThumbnailMark[] {
   const visible = nodes.filter(({ opacity }) => opacity > 0);
   const wordless = visible.filter(({ body }) => body.type !== 'label');
   const shown = wordless.length >= PARTS_OF_A_PROP ? wordless : visible;
-  const project = fitProjector(shown);
+  const angles = shown.every(solidOf) ? FROM_THE_SIDE : FROM_THE_FRONT;
+  const project = fitProjector(shown, angles);
   const nearnessOf = ({ transform }: SceneNode) =>
     project(transform.position)[2];
 
@@ -173,7 +180,7 @@ export function drawThumbnail(nodes: readonly SceneNode[]): ThumbnailMark[] {
     chosen.map(card => cardMark(card, project));
   return [
     ...paint(backdrops),
-    ...regionMarks(solids, project),
+    ...regionMarks(solids, { angles, project }),
     ...paint(cards.filter(card => !backdrops.includes(card))),
   ];
 }

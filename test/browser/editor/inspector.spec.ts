@@ -149,3 +149,15 @@ test('each stage keeps its own undo, and making the next stage can be undone', a
   await tap(page, 'Undo', 'Back');
   await expect(button(page, /^\d Stage/)).toHaveText([/Stage 10 elements/]);
 });
+
+test('the field in use stays in sight when a keyboard takes most of the screen', async ({
+  page,
+}) => {
+  await openNewStage(page);
+  await addElement(page, 'Cube');
+  await field(page, 'Stretch Z').tap();
+  await page.addStyleTag({
+    content: '#root { height: 280px; overflow: hidden }',
+  });
+  await expect(field(page, 'Stretch Z')).toBeInViewport({ ratio: 1 });
+});
