@@ -5,8 +5,7 @@ import type {
   WrittenStage,
 } from '../../server/src/ai/writer/stages';
 import type { GenerationRequest } from '../../src/course/api/generation';
-import { MAX_LENGTH } from '../../src/course/limits';
-import { shorten } from '../../src/course/text';
+import { asName } from '../../src/course/templates/cards';
 
 type Brief = GenerationRequest & { earlierLessons?: string[] };
 
@@ -118,7 +117,7 @@ export function standInAnswer({
     };
   }
   return {
-    title: shorten(topic, MAX_LENGTH.title),
+    title: asName(topic),
     description:
       'Written by the stand-in model, which gives the same stages for every topic. Set AI_BASE_URL to use a real one.',
     lessons: LESSON_TITLES.slice(0, lessons).map(title => ({

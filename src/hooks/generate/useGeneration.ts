@@ -3,14 +3,13 @@ import { explainFailure } from '../../cloud/generate/explainFailure';
 import { generateDraft } from '../../cloud/generate/generateDraft';
 import type { GenerationRequest } from '../../course/api/generation';
 import type { Course } from '../../course/types';
-import { useCloudTask } from '../account/useCloudTask';
+import { shownInline, useCloudTask } from '../account/useCloudTask';
 import { useDevice } from '../common/useDevice';
 import { useStableCallback } from '../common/useStableCallback';
 
 interface Outcome {
   isSecondTry?: boolean;
   draft?: Course;
-  failure?: unknown;
 }
 
 /** Asks the server for a draft, by way of Sign-in if need be. Leaving the screen cancels it. */
@@ -23,7 +22,7 @@ export function useGeneration() {
         signal,
         onSecondTry: () => setOutcome({ isSecondTry: true }),
       }),
-    error => setOutcome({ failure: explainFailure(error) }),
+    shownInline,
   );
   const { isBusy } = task;
   const cancel = useStableCallback(task.cancel);
@@ -36,5 +35,6 @@ export function useGeneration() {
     discard();
     task.start(request, { onSuccess: draft => setOutcome({ draft }) });
   };
-  return { ...outcome, isBusy, start, cancel, discard };
+  const failure = explainFailure(task.error);
+  return { ...outcome, failure, isBusy, start, cancel, discard };
 }
