@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createServer } from 'vite';
-import { devDatabaseUrl, PostgresUnavailable } from './backend/postgres';
+import { devCourseWriter } from './backend/devCourseWriter';
+import { devDatabaseUrl } from './backend/postgres';
 import { startBackend } from './backend/startBackend';
 import {
   listenOptions,
@@ -28,17 +29,21 @@ async function onPort<Server>(
   );
 }
 
-const databaseUrl = await devDatabaseUrl().catch(failure =>
-  failure instanceof PostgresUnavailable
-    ? quit(failure.message)
-    : Promise.reject(failure),
-);
+const readEnvironment = async () => ({
+  courseWriter: devCourseWriter(process.env),
+  databaseUrl: await devDatabaseUrl(),
+});
+
+const settings = await readEnvironment().catch(({ message }) => quit(message));
 const mediaDir = path.join(PROJECT_ROOT, '.dev-data/media');
 const backend = await onPort('PORT', port =>
-  startBackend({ databaseUrl, mediaDir, port }),
+  startBackend({ ...settings, mediaDir, port }),
 );
 const preview = await onPort('PREVIEW_PORT', async port => {
-  const server = listenOptions({ ...backend, port });
+  const server = {
+    ...listenOptions({ ...backend, port }),
+    warmup: { clientFiles: ['./main.tsx'] },
+  };
   return (
     await createServer({ ...viteConfig('development'), server })
   ).listen();

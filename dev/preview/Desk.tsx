@@ -16,9 +16,11 @@ type ScreenName = keyof typeof SCREENS;
 // The app in a phone frame, with what lies outside an app beside it.
 export function Desk() {
   const [screenName, setScreenName] = useState<ScreenName>('Phone');
+  const [launches, setLaunches] = useState(0);
   return (
     <div className="desk">
       <iframe
+        key={launches}
         title="Benchstep"
         src={location.href}
         allow="autoplay; clipboard-write; screen-wake-lock"
@@ -41,6 +43,9 @@ export function Desk() {
               ))}
             </select>
           </label>
+          <button onClick={() => setLaunches(launches + 1)}>
+            Restart the app
+          </button>
           <p>
             Esc closes the top overlay, as Back does. In the camera&apos;s room,
             the arrow keys walk round the bench, Shift and an arrow look about,

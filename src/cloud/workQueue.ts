@@ -16,7 +16,9 @@ export function createWorkQueue(
   catchUp: (session: Session) => Promise<unknown>,
 ) {
   let lastJob: Promise<unknown> = Promise.resolve();
+  let jobsLeft = 0;
   let isStarted = false;
+  let needsRetry = false;
   let pauseMs = FIRST_PAUSE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,18 +34,26 @@ export function createWorkQueue(
     }
   }
 
-  function retryLater(error: unknown) {
-    if (isStarted && isTemporary(error)) {
+  function afterJob(failure?: unknown) {
+    needsRetry ||= isTemporary(failure);
+    if (--jobsLeft > 0) {
+      return;
+    }
+    if (needsRetry && isStarted) {
       clearTimeout(timer);
       timer = setTimeout(resume, pauseMs);
-      pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
     }
+    pauseMs = needsRetry
+      ? Math.min(pauseMs * 2, LONGEST_PAUSE_MS)
+      : FIRST_PAUSE_MS;
+    needsRetry = false;
   }
 
   return {
     add(job: () => Promise<void>): Promise<void> {
+      jobsLeft++;
       const outcome = lastJob.then(job);
-      lastJob = outcome.then(() => (pauseMs = FIRST_PAUSE_MS), retryLater);
+      lastJob = outcome.then(afterJob, afterJob);
       return outcome;
     },
     /** Catches up now, if it can. It never rejects. */

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { codeSentTo } from '../support/scratchBackend';
+import { codeSentTo } from '../../dev/backend/scratchBackend';
 import {
   enterCode,
   newAddress,

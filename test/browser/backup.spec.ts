@@ -182,8 +182,7 @@ test('a conflict can end with either version, or with both', async ({
   await expect(
     text(page, '"Valve Basics" could not be backed up.'),
   ).toBeVisible();
-  await tap(page, 'Review', /^Choose a version/, 'Cancel', 'Close');
-  await tap(page, 'Back up', /^Keep both/);
+  await tap(page, 'Review', /^Choose a version/, /^Keep both/);
   await expect(text(sheet(page), 'Backed up')).toBeVisible();
   await tap(page, 'Close');
   await expectLessons(page, ['Parts', 'Kept', 'Mine']);
@@ -215,11 +214,18 @@ test('deleting a course keeps its backup and link, unless the author says otherw
   expect(await linkStatus()).toBe(410);
 });
 
-test('a backup that is not on the phone can be deleted from Home', async ({
+test('deleting a course frees its media, and its backup can then be deleted from Home', async ({
   page,
 }) => {
-  await becomeAuthor(page);
+  await signInFromHome(page);
+  await buildCourseWithPhotos(page);
   await backUp(page);
+  const countMedia = () =>
+    page.evaluate(async () => {
+      const { files } = globalThis.device;
+      return (await files.list(`${files.dataFolder}/media`)).length;
+    });
+  expect(await countMedia()).toBe(2);
   await tap(page, 'Delete');
   await tap(page.getByRole('dialog'), 'Delete');
 
@@ -227,4 +233,5 @@ test('a backup that is not on the phone can be deleted from Home', async ({
   await tap(page.getByRole('dialog'), 'Delete');
   await expect(text(page, 'Backups not on this phone')).toBeHidden();
   expect(await backupsOf(page)).toEqual([]);
+  expect(await countMedia()).toBe(0);
 });

@@ -1,3 +1,4 @@
+import { CloudError } from '../../src/cloud/CloudError';
 import { readReply } from '../../src/cloud/replies';
 import { hardestStage } from '../../src/cloud/results/authorResults';
 import {
@@ -7,6 +8,8 @@ import {
   cleanShareCode,
 } from '../../src/cloud/typedValues';
 import { watchCall } from '../../src/cloud/watchCall';
+import { createWorkQueue } from '../../src/cloud/workQueue';
+import { createStore } from '../../src/scene/store';
 
 describe('the time limit', () => {
   beforeEach(() => jest.useFakeTimers());
@@ -35,6 +38,23 @@ describe('the time limit', () => {
 
     call.progressed();
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('is followed by growing pauses, and jobs do not pile up meanwhile', async () => {
+    jest.setSystemTime(0);
+    const startedAtSecond = [];
+    async function hang() {
+      startedAtSecond.push(Date.now() / 1000);
+      throw new CloudError(await startSilentCall().failure);
+    }
+    const state = createStore({ isOnline: true, session: {} });
+    const queue = createWorkQueue({ state }, () =>
+      Promise.all([hang, hang].map(queue.add)),
+    );
+    const stop = queue.start();
+    await jest.advanceTimersByTimeAsync(200_000);
+    stop();
+    expect(startedAtSecond).toEqual([0, 30, 62, 92, 126, 156, 194]);
   });
 });
 

@@ -35,6 +35,11 @@ export function backupStatus(
   return record.savedRevision === record.revision ? 'current' : 'changed';
 }
 
+/** Whether the app will go on trying unless the backup is cancelled. */
+export function isRequested(status: BackupStatus): boolean {
+  return status === 'running' || status === 'pending' || status === 'failed';
+}
+
 /** Whether learners get the course as it is on this phone. */
 export function linkStatus(record: BackupRecord | null) {
   if (!record?.share) {

@@ -38,7 +38,7 @@ export function AccountSection() {
       )}
       {user && (
         <>
-          <AccountDetails />
+          {session && <AccountDetails />}
           <ListRow
             icon={LogOut}
             title={t('account.signOut.title')}

@@ -45,7 +45,9 @@ export function SignInScreen() {
         <>
           <StateMessage
             icon={KeyRound}
-            title={t('account.signIn.welcome')}
+            title={t(
+              user ? 'account.signIn.welcomeBack' : 'account.signIn.welcome',
+            )}
             message={t(user ? 'account.expired' : 'account.signIn.why')}
           />
           <EmailForm requestCode={requestCode} />

@@ -16,7 +16,8 @@ import { Heading } from '../common/Heading';
 import { Loaded } from '../common/Loaded';
 import { LoadedScreen } from '../layout/LoadedScreen';
 import { Screen } from '../layout/Screen';
-import { AuthorActions } from '../sharing/AuthorActions';
+import { AuthorButtons } from '../sharing/AuthorButtons';
+import { AuthorRows } from '../sharing/AuthorRows';
 import { LearnerActions } from '../sharing/LearnerActions';
 import { CourseCover } from './CourseCover';
 import { CourseHeaderActions } from './CourseHeaderActions';
@@ -61,7 +62,7 @@ export function CourseDetailScreen({
                 disabled={!hasStages}
                 onPress={() => navigation.navigate('Player', { courseId })}
               />
-              {course.access === 'own' && <AuthorActions course={course} />}
+              {course.access === 'own' && <AuthorButtons course={course} />}
               {link && <LearnerActions link={link} />}
             </View>
             <View style={styles.column}>
@@ -75,6 +76,11 @@ export function CourseDetailScreen({
                   />
                 )}
               </Loaded>
+              {course.access === 'own' && (
+                <View style={styles.afterLessons}>
+                  <AuthorRows course={course} />
+                </View>
+              )}
             </View>
           </Animated.ScrollView>
         </Screen>
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     gap: space.gap,
   },
+  afterLessons: { marginTop: space.gap },
   sidebar: { maxWidth: sizes.sidebar },
   cover: {
     borderRadius: radii.card,

@@ -1,6 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import type { BackupStatus } from '../../cloud/backup/status';
+import { isRequested } from '../../cloud/backup/status';
 import { useNeedsConnection } from '../../hooks/account/useCloud';
 import {
   useBackupActions,
@@ -16,8 +16,6 @@ interface BackupSectionProps {
   isMain: boolean;
 }
 
-const UNFINISHED: BackupStatus[] = ['running', 'pending', 'failed'];
-
 export function BackupSection({ courseId, isMain }: BackupSectionProps) {
   const { t } = useTranslation();
   const { status } = useBackupState(courseId);
@@ -27,7 +25,7 @@ export function BackupSection({ courseId, isMain }: BackupSectionProps) {
     <SettingsSection title={t('sharing.backup.heading')}>
       <BackupStatusRow courseId={courseId} hint={t('sharing.backup.why')} />
       <ButtonRow>
-        {UNFINISHED.includes(status) && (
+        {isRequested(status) && (
           <Button label={t('sharing.backup.cancel')} onPress={cancel} />
         )}
         {status !== 'running' && (

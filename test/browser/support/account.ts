@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { codeSentTo } from '../../support/scratchBackend';
+import { codeSentTo } from '../../../dev/backend/scratchBackend';
 import { field, tap, type } from './screen';
 import { expect } from './test';
 

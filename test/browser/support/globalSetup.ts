@@ -1,4 +1,4 @@
-import { startScratchBackend } from '../../support/scratchBackend';
+import { startScratchBackend } from '../../../dev/backend/scratchBackend';
 
 export default async function globalSetup() {
   const { buildPreview, serveBuiltPreview } =

@@ -13,7 +13,7 @@ import { readCourse } from '../../../src/storage/courses/readCourse';
 import { writeCourse } from '../../../src/storage/courses/writeCourse';
 import { adoptMedia, mediaPath } from '../../../src/storage/media/mediaFiles';
 import { newEmail } from '../../server/support/fixtures';
-import { codeSentTo } from '../../support/scratchBackend';
+import { codeSentTo } from '../../../dev/backend/scratchBackend';
 import { openTestDatabase } from '../../support/testDatabase';
 import { createTestFiles } from '../../support/testFiles';
 import { startRelay } from './relay';

@@ -1,31 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRequested } from '../../cloud/backup/status';
 import { useNeedsConnection } from '../../hooks/account/useCloud';
 import { useBackupState } from '../../hooks/sharing/useBackup';
 import { useBackupList } from '../../hooks/sharing/useBackupList';
 import type { CourseSummary } from '../../storage/courses/courses';
-import { CourseCheckRow } from '../check/CourseCheckRow';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { ListRow } from '../common/ListRow';
-import { BackupStatusRow } from './BackupStatusRow';
 import { ShareSheet, type SheetPurpose } from './ShareSheet';
 
-interface AuthorActionsProps {
+interface AuthorButtonsProps {
   course: CourseSummary;
 }
 
-// Backing up, sharing and results, on the details of the user's own course.
-export function AuthorActions({ course }: AuthorActionsProps) {
+// Back up and Share, each with a word on anything that is still open.
+export function AuthorButtons({ course }: AuthorButtonsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const needsConnection = useNeedsConnection();
-  const { record, linkStatus } = useBackupState(course.id);
+  const { status, linkStatus } = useBackupState(course.id);
   const [purpose, openSheet] = useState<SheetPurpose | null>(null);
+  const isUnsettled = isRequested(status) || status === 'conflict';
+  // Another phone may have shared the course or deleted its backup.
   useBackupList();
   return (
     <>
@@ -33,6 +30,7 @@ export function AuthorActions({ course }: AuthorActionsProps) {
         <Button
           icon={CloudUpload}
           label={t('sharing.backUp')}
+          note={isUnsettled ? t(`sharing.backup.status.${status}`) : undefined}
           onPress={() => openSheet('backup')}
           {...needsConnection}
         />
@@ -48,22 +46,6 @@ export function AuthorActions({ course }: AuthorActionsProps) {
           {...needsConnection}
         />
       </ButtonRow>
-      <BackupStatusRow
-        courseId={course.id}
-        hint={t('sharing.backup.orExport')}
-        onPress={() => openSheet('backup')}
-      />
-      <CourseCheckRow courseId={course.id} />
-      {record?.remoteVersion ? (
-        <ListRow
-          icon={ChartColumn}
-          title={t('results.title')}
-          subtitle={t('results.summary')}
-          onPress={() =>
-            navigation.navigate('Results', { courseId: course.id })
-          }
-        />
-      ) : null}
       {purpose && (
         <ShareSheet
           course={course}
