@@ -1,4 +1,5 @@
 import { textColors } from '../config/theme';
+import { clamp } from '../course/limits';
 
 const GAMMA = 2.2;
 
@@ -17,9 +18,15 @@ export function inkOn(color: string): string {
     : textColors.primary;
 }
 
-export function shaded(color: string, brightness: number): string {
-  const channels = lightOf(color).map(light =>
-    Math.round(Math.min(1, light * brightness) ** (1 / GAMMA) * 255),
+export function formatLinearRgb(linearRgb: readonly number[]): string {
+  const channels = linearRgb.map(channel =>
+    Math.round(clamp(channel, { min: 0, max: 1 }) ** (1 / GAMMA) * 255)
+      .toString(16)
+      .padStart(2, '0'),
   );
-  return `rgb(${channels})`;
+  return `#${channels.join('')}`;
+}
+
+export function shaded(color: string, brightness: number): string {
+  return formatLinearRgb(lightOf(color).map(light => light * brightness));
 }

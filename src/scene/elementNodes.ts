@@ -84,7 +84,12 @@ function mediaLook(media: ElementMedia, missingLabel: string): Look {
         scale,
       };
       return {
-        body: { type: 'model', uri: media.uri, fit },
+        body: {
+          type: 'model',
+          uri: media.uri,
+          fit,
+          proxyMeshes: media.proxyMeshes,
+        },
         size: scaled(size, scale),
       };
     }

@@ -24,6 +24,15 @@ export interface Ray {
   direction: Vec3;
 }
 
+export interface IndexedMesh {
+  positions: Vec3[];
+  /** Three per triangle, in counter-clockwise winding order. */
+  indices: number[];
+}
+
+/** A low-polygon version of one model primitive for thumbnails, already fitted and centred. */
+export type ProxyMesh = IndexedMesh & { color: string };
+
 export interface Transform {
   position: Vec3;
   /** Degrees about the fixed X axis, then Y, then Z: Viro's order, and `ZYX` in three.js. */
@@ -43,7 +52,7 @@ export type NodeBody =
   /** Shows the poster until it first plays. */
   | { type: 'video'; uri: string; posterUri: string; isPlaying: boolean }
   /** A GLB file, fitted and centred by `fit`. */
-  | { type: 'model'; uri: string; fit: Transform }
+  | { type: 'model'; uri: string; fit: Transform; proxyMeshes?: ProxyMesh[] }
   /** A thin unlit line through the points. */
   | { type: 'line'; points: Vec3[]; color: string };
 
@@ -87,7 +96,7 @@ export interface SceneFrame {
 export type ElementMedia =
   | { type: 'picture'; uri: string; aspect: number }
   | { type: 'video'; uri: string; posterUri: string; aspect: number }
-  | { type: 'model'; uri: string; bounds: Box }
+  | { type: 'model'; uri: string; bounds: Box; proxyMeshes?: ProxyMesh[] }
   | { type: 'missing' };
 
 /** By `mediaKey`. Media that is still loading has no entry. */

@@ -1,3 +1,5 @@
+import { MEGABYTE } from '../../../src/course/limits';
+import type { OnProgress } from '../../../src/course/pacing';
 import type { Archives } from '../../../src/device/archives';
 import type { Files } from '../../../src/device/files';
 import { listDeep } from '../../../src/storage/media/folders';
@@ -5,7 +7,7 @@ import { createFile, openFile, splitPath } from './opfs';
 
 async function loadZip() {
   const zip = await import('@zip.js/zip.js');
-  zip.configure({ useWebWorkers: false });
+  zip.configure({ useWebWorkers: false, chunkSize: 4 * MEGABYTE });
   return zip;
 }
 
@@ -14,6 +16,16 @@ async function readEntries(archive: string) {
   const reader = new ZipReader(new BlobReader(await openFile(archive)));
   // The phone's library lists any name too, and leaves it to the app to judge.
   return reader.getEntries({ filenameValidation: 'tolerant' });
+}
+
+/** Maps the byte progress of the entry at `entryIndex` to progress of the whole archive. */
+function createProgressHandler(
+  entryIndex: number,
+  entryCount: number,
+  onProgress?: OnProgress,
+) {
+  return (processedBytes: number, totalBytes: number) =>
+    onProgress?.((entryIndex + processedBytes / totalBytes) / entryCount);
 }
 
 export function browserArchives(files: Files): Archives {
@@ -30,8 +42,15 @@ export function browserArchives(files: Files): Archives {
         if (!entry.directory && left.delete(entry.filename)) {
           const path = `${folder}/${entry.filename}`;
           await files.makeFolder(splitPath(path)[0]);
-          await entry.getData(await createFile(path), { checkSignature: true });
-          onProgress?.(1 - left.size / names.length);
+          const onprogress = createProgressHandler(
+            names.length - left.size - 1,
+            names.length,
+            onProgress,
+          );
+          await entry.getData(await createFile(path), {
+            checkSignature: true,
+            onprogress,
+          });
         }
       }
     },
@@ -41,8 +60,12 @@ export function browserArchives(files: Files): Archives {
       const entries = await listDeep(files, folder);
       for (const [index, { name }] of entries.entries()) {
         const file = await openFile(`${folder}/${name}`);
-        await writer.add(name, new BlobReader(file));
-        onProgress?.((index + 1) / entries.length);
+        const onprogress = createProgressHandler(
+          index,
+          entries.length,
+          onProgress,
+        );
+        await writer.add(name, new BlobReader(file), { onprogress });
       }
       await writer.close();
     },

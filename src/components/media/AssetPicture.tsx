@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   Image,
   StyleSheet,
@@ -8,9 +8,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, textColors } from '../../config/theme';
+import { createElement } from '../../course/create';
 import { useAssetMedia } from '../../hooks/media/useStageMedia';
+import { elementNode, mediaKey } from '../../scene/elementNodes';
+import type { ElementMedia } from '../../scene/types';
 import type { PictureSize } from '../../storage/media/previews';
-import { KIND_ICONS } from './kindIcons';
+import { StageDrawing } from '../stage/StageDrawing';
 
 interface AssetPictureProps {
   courseId: string;
@@ -21,7 +24,7 @@ interface AssetPictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-// A photo, a video's first frame or a PDF's first page, cropped to fill its box.
+// A photo, a video's first frame, a PDF's first page or a model's outline, filling its box.
 export function AssetPicture({
   courseId,
   assetId,
@@ -33,9 +36,7 @@ export function AssetPicture({
   return (
     <View aria-hidden style={[styles.box, style]}>
       {media?.type === 'missing' && fallback}
-      {media?.type === 'model' && (
-        <KIND_ICONS.model color={textColors.secondary} />
-      )}
+      {media?.type === 'model' && <ModelPicture media={media} />}
       {(media?.type === 'picture' || media?.type === 'video') && (
         <Image
           source={{ uri: media.type === 'video' ? media.posterUri : media.uri }}
@@ -45,6 +46,19 @@ export function AssetPicture({
       )}
     </View>
   );
+}
+
+function ModelPicture({ media }: { media: ElementMedia }) {
+  const nodes = useMemo(() => {
+    const element = createElement({ kind: 'model', name: '', rotY: -25 });
+    return [
+      elementNode(element, {
+        media: { [mediaKey(element)]: media },
+        missingLabel: '',
+      }),
+    ];
+  }, [media]);
+  return <StageDrawing nodes={nodes} />;
 }
 
 const styles = StyleSheet.create({

@@ -80,7 +80,7 @@ export const Shelf = memo(function ({ courseId, onPlace }: ShelfProps) {
             onPress={() => tapActions[item.status](item)}
             onLongPress={() => setDialog({ name: 'delete', item })}
           >
-            <ShelfThumbnail item={item} namesModel />
+            <ShelfThumbnail item={item} />
           </Tile>
         )}
         ListFooterComponent={

@@ -1,16 +1,22 @@
+import Box from 'lucide-react-native/icons/box';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import Video from 'lucide-react-native/icons/video';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, space, textColors } from '../../config/theme';
 import type { ShelfItem } from '../../storage/media/shelf';
-import { AppText } from '../common/AppText';
 import { AssetPicture } from './AssetPicture';
-import { KIND_ICONS } from './kindIcons';
 
 interface ShelfThumbnailProps {
   item: ShelfItem;
-  /** For a tile with no name beside it, where models would all look alike. */
-  namesModel?: boolean;
 }
+
+const KIND_ICONS = {
+  image: null,
+  video: Video,
+  document: FileText,
+  model: Box,
+};
 
 export const TILE_FACE = {
   width: 76,
@@ -29,33 +35,13 @@ export function ShelfThumbnail(props: ShelfThumbnailProps) {
   );
 }
 
-function Face({
-  item: { courseId, id, kind, status, fileName },
-  namesModel,
-}: ShelfThumbnailProps) {
+function Face({ item: { courseId, id, kind, status } }: ShelfThumbnailProps) {
   const KindIcon = KIND_ICONS[kind];
   if (status === 'processing') {
     return <ActivityIndicator color={textColors.accent} />;
   }
   if (status === 'failed') {
     return <CircleAlert color={textColors.wrong} />;
-  }
-  if (kind === 'model') {
-    return (
-      <>
-        <KindIcon color={textColors.secondary} />
-        {namesModel && (
-          <AppText
-            size="caption"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.name}
-          >
-            {fileName.replace(/\.glb$/i, '')}
-          </AppText>
-        )}
-      </>
-    );
   }
   return (
     <>
@@ -65,7 +51,7 @@ function Face({
         size="thumbnail"
         style={StyleSheet.absoluteFill}
       />
-      {kind !== 'image' && (
+      {KindIcon && (
         <View style={styles.mark}>
           <KindIcon size={14} color={textColors.primary} />
         </View>
@@ -76,7 +62,6 @@ function Face({
 
 const styles = StyleSheet.create({
   face: { ...TILE_FACE, overflow: 'hidden', backgroundColor: colors.surface },
-  name: { maxWidth: '100%', paddingHorizontal: space.hair },
   mark: {
     position: 'absolute',
     left: space.hair,

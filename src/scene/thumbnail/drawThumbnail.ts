@@ -1,8 +1,6 @@
-import { ELEMENT_COLORS } from '../../config/elementColors';
 import { shaded } from '../colors';
 import { LIGHTING } from '../lighting';
 import { orbitRotation } from '../orbit';
-import { roughMesh, UNIT_SIZE } from '../shapes';
 import {
   boxAround,
   centerOf,
@@ -14,13 +12,13 @@ import {
   multiply,
   normalized,
   rotationMatrix,
-  scaled,
   sizeOf,
   subtract,
   transformed,
 } from '../space';
-import type { NodeBody, SceneNode, Vec3 } from '../types';
+import type { SceneNode, Vec3 } from '../types';
 import { DepthRaster, type RasterPoint } from './DepthRaster';
+import { getSolids, isSolid, type Solid } from './solids';
 
 /** The drawing's own units. */
 export const THUMBNAIL = { width: 560, height: 360, rowHeight: 2 };
@@ -37,8 +35,6 @@ interface View {
   angles: Vec3;
   project: Projector;
 }
-
-type Solid = Extract<NodeBody, { type: 'shape' }>;
 
 const FROM_THE_SIDE = orbitRotation({ yaw: -20, pitch: 16 });
 const FROM_THE_FRONT = orbitRotation({ yaw: 0, pitch: 16 });
@@ -70,27 +66,13 @@ function fitProjector(
   };
 }
 
-/** A model is too much to read for a thumbnail, so a block of its size stands for it. */
-function solidOf({ body, size }: SceneNode): Solid | null {
-  if (body.type === 'model') {
-    return {
-      type: 'shape',
-      shape: 'cube',
-      stretch: scaled(size, 1 / UNIT_SIZE),
-      color: ELEMENT_COLORS.steel,
-    };
-  }
-  return body.type === 'shape' ? body : null;
-}
-
 function fillSolid(
   raster: DepthRaster,
-  { transform }: SceneNode,
-  { shape, stretch }: Solid,
+  { mesh, stretch, transform }: Solid,
   firstPaint: number,
   { angles, project }: View,
 ): void {
-  const { positions, normals, indices } = roughMesh(shape);
+  const { positions, normals, indices } = mesh;
   const matrix = matrixOf(transform);
   const turn = rotationMatrix(combineRotations(transform.rotation, angles));
   const points = positions.map((position, index): RasterPoint => {
@@ -118,20 +100,10 @@ function regionMarks(nodes: readonly SceneNode[], view: View): ThumbnailMark[] {
     THUMBNAIL.width,
     THUMBNAIL.height / THUMBNAIL.rowHeight,
   );
-  const palette = [
-    ...new Set(nodes.flatMap(node => solidOf(node)?.color ?? [])),
-  ];
-  for (const node of nodes) {
-    const solid = solidOf(node);
-    if (solid) {
-      fillSolid(
-        raster,
-        node,
-        solid,
-        palette.indexOf(solid.color) * SHADES,
-        view,
-      );
-    }
+  const solids = nodes.flatMap(getSolids);
+  const palette = [...new Set(solids.map(({ color }) => color))];
+  for (const solid of solids) {
+    fillSolid(raster, solid, palette.indexOf(solid.color) * SHADES, view);
   }
   return [...raster.outlines(THUMBNAIL.rowHeight)].map(([paint, path]) => {
     const brightness =
@@ -162,14 +134,14 @@ export function drawThumbnail(nodes: readonly SceneNode[]): ThumbnailMark[] {
   const visible = nodes.filter(({ opacity }) => opacity > 0);
   const wordless = visible.filter(({ body }) => body.type !== 'label');
   const shown = wordless.length >= PARTS_OF_A_PROP ? wordless : visible;
-  const angles = shown.every(solidOf) ? FROM_THE_SIDE : FROM_THE_FRONT;
+  const angles = shown.every(isSolid) ? FROM_THE_SIDE : FROM_THE_FRONT;
   const project = fitProjector(shown, angles);
   const nearnessOf = ({ transform }: SceneNode) =>
     project(transform.position)[2];
 
-  const solids = shown.filter(solidOf);
+  const solids = shown.filter(isSolid);
   const cards = shown
-    .filter(node => !solidOf(node))
+    .filter(node => !isSolid(node))
     .sort((a, b) => nearnessOf(a) - nearnessOf(b));
   const backdrops = cards.filter(
     card =>

@@ -1,15 +1,14 @@
 import type { AssetKind } from '../../course/types';
 import type { Device } from '../../device/Device';
-import type { Files } from '../../device/files';
-import type { MediaTools, PixelSize } from '../../device/mediaTools';
-import type { Box, ElementMedia } from '../../scene/types';
-import { foldersOf, withScratchFolder } from './folders';
+import type { ElementMedia } from '../../scene/types';
 import { identifyFile } from './formats/identify';
-import { measureModel } from './formats/measureModel';
 import { openRanges, requireIntact } from './formats/ranges';
+import { readModel } from './formats/readModel';
+import { buildProxyMeshes } from './formats/buildProxyMeshes';
 import { failAs, MediaFault } from './MediaFault';
-import { mediaName, mediaPath, type MediaFile } from './mediaFiles';
+import { mediaPath, type MediaFile } from './mediaFiles';
 import { PHOTO_SIDE, writeUprightPhoto } from './photos';
+import { getCachedPreview, type Preview } from './previewCache';
 
 // All that is shown of a file is derived from the file alone, and checked on the way. So media
 // from a package or a link is as safe to draw as picked media, and the cache can go at any time.
@@ -21,115 +20,70 @@ const PICTURE_SIDES = { thumbnail: 320, stage: 1536, screen: PHOTO_SIDE };
 
 export type PictureSize = keyof typeof PICTURE_SIDES;
 
-interface Wanted {
+interface PreviewOptions {
   size: PictureSize;
   /** Counted from 1. */
   page: number;
 }
 
-type Preview = { bounds: Box } | (PixelSize & { path: string });
-
-interface Job {
+interface Job extends PreviewOptions {
   from: string;
-  /** A path that lacks only its extension. */
   stem: string;
-  page: number;
-  maxSide: number;
 }
 
 const DERIVE: Record<AssetKind, (tools: Tools, job: Job) => Promise<Preview>> =
   {
-    image: (tools, { from, stem, maxSide }) =>
-      writeUprightPhoto(tools, from, stem, maxSide),
-    async video(tools, { from, stem, maxSide }) {
-      const frame = `${stem}-frame.jpg`;
+    image: (tools, { from, stem, size }) =>
+      writeUprightPhoto(tools, from, stem, PICTURE_SIDES[size]),
+
+    async video(tools, job) {
+      const frame = `${job.stem}-frame.jpg`;
       await tools.mediaTools
-        .drawVideoPoster(from, frame)
+        .drawVideoPoster(job.from, frame)
         .catch(failAs('undecodable'));
-      return writeUprightPhoto(tools, frame, stem, maxSide);
+      return DERIVE.image(tools, { ...job, from: frame });
     },
-    document: ({ mediaTools }, job) => drawPage(mediaTools, job),
-    model: async ({ files }, { from }) => ({
-      bounds: await measureModel(await openRanges(files, from)),
-    }),
-  };
 
-async function drawPage(
-  mediaTools: MediaTools,
-  { from, stem, ...options }: Job,
-) {
-  const path = `${stem}.png`;
-  try {
-    return { ...(await mediaTools.drawPdfPage(from, path, options)), path };
-  } catch (error) {
-    throw /password/i.test(String(error)) ? new MediaFault('locked') : error;
-  }
-}
-
-const lastSegment = (path: string) => path.slice(path.lastIndexOf('/') + 1);
-
-/** A preview is a note in JSON, and perhaps a picture beside it. The system may remove either. */
-function cacheEntry(files: Files, file: MediaFile, { size, page }: Wanted) {
-  const folder = `${foldersOf(files).previews}/${mediaName(file)}`;
-  const name = `${size}-${page}`;
-  const note = `${folder}/${name}.json`;
-  const located = (preview: Preview): Preview =>
-    'path' in preview
-      ? { ...preview, path: `${folder}/${lastSegment(preview.path)}` }
-      : preview;
-  return {
-    name,
-    async read(): Promise<Preview | null> {
-      const preview = await files
-        .readText(note)
-        .then(JSON.parse)
-        .then(located, () => null);
-      return preview && 'path' in preview && !(await files.size(preview.path))
-        ? null
-        : preview;
+    async document({ mediaTools }, { from, stem, size, page }) {
+      const path = `${stem}.png`;
+      const drawn = await mediaTools
+        .drawPdfPage(from, path, { page, maxSide: PICTURE_SIDES[size] })
+        .catch(error => {
+          throw /password/i.test(String(error))
+            ? new MediaFault('locked')
+            : error;
+        });
+      return { ...drawn, path };
     },
-    async write(made: Preview): Promise<Preview> {
-      await files.makeFolder(folder);
-      if ('path' in made) {
-        await files.move(made.path, `${folder}/${lastSegment(made.path)}`);
-      }
-      await files.remove(note);
-      await files.appendText(note, JSON.stringify(made));
-      return located(made);
+
+    async model({ files }, { from, size }) {
+      const file = await openRanges(files, from);
+      const model = await readModel(file);
+      // A model without proxy meshes still renders on the stage.
+      const proxyMeshes =
+        size === 'thumbnail'
+          ? await buildProxyMeshes(file, model).catch(() => undefined)
+          : undefined;
+      return { bounds: model.bounds, proxyMeshes };
     },
   };
-}
 
-let lastJob: Promise<unknown> = Promise.resolve();
-
-/** Decoders run one at a time, which bounds their memory. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const result = lastJob.then(job);
-  lastJob = result.catch(() => {});
-  return result;
-}
-
-async function previewOf(
+function getPreview(
   tools: Tools,
   file: MediaFile,
   from: string,
-  wanted: Wanted,
+  options: PreviewOptions,
 ): Promise<Preview> {
-  const { files } = tools;
-  const entry = cacheEntry(files, file, wanted);
-  const derive = async (scratch: string) => {
-    requireIntact((await identifyFile(files, from)).kind === file.kind);
-    const made = await DERIVE[file.kind](tools, {
-      from,
-      stem: `${scratch}/${entry.name}`,
-      page: wanted.page,
-      maxSide: PICTURE_SIDES[wanted.size],
-    }).catch(failAs('damaged'));
-    return entry.write(made);
-  };
-  return (
-    (await entry.read()) ??
-    inTurn(async () => (await entry.read()) ?? withScratchFolder(files, derive))
+  return getCachedPreview(
+    tools.files,
+    file,
+    `${options.size}-${options.page}`,
+    async stem => {
+      requireIntact((await identifyFile(tools.files, from)).kind === file.kind);
+      return DERIVE[file.kind](tools, { ...options, from, stem }).catch(
+        failAs('damaged'),
+      );
+    },
   );
 }
 
@@ -139,24 +93,20 @@ export async function requireShowable(
   file: MediaFile,
   path: string,
 ): Promise<void> {
-  await previewOf(tools, file, path, { size: 'thumbnail', page: 1 });
+  await getPreview(tools, file, path, { size: 'thumbnail', page: 1 });
 }
 
 /** A stored file, ready to draw. Rejects if it is absent or cannot be shown. */
 export async function loadMedia(
   tools: Tools,
   file: MediaFile,
-  wanted: Wanted,
+  options: PreviewOptions,
 ): Promise<ElementMedia> {
   const { files } = tools;
   const path = mediaPath(files, file);
-  const preview = await previewOf(tools, file, path, wanted);
+  const preview = await getPreview(tools, file, path, options);
   if ('bounds' in preview) {
-    return {
-      type: 'model',
-      uri: await files.uri(path),
-      bounds: preview.bounds,
-    };
+    return { type: 'model', uri: await files.uri(path), ...preview };
   }
   const pictureUri = await files.uri(preview.path);
   const aspect = preview.width / preview.height;

@@ -29,6 +29,7 @@ test("a new course's cover is the part of the photo that was framed", async ({
 
   await tap(page, 'Zoom in', 'Zoom in');
   const { y } = await centerOf(frame);
+  // After a fast touch drag, Chromium consumes the next tap to cancel the fling.
   await page.mouse.move(340, y);
   await page.mouse.down();
   await page.mouse.move(40, y, { steps: 16 });

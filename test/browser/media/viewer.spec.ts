@@ -28,11 +28,11 @@ test('in the Player, media opens full screen to zoom, scrub and page', async ({
   await expectEdgeColors(photo, ['red', 'blue']);
   await pinch(page, { x: 90, y: 420 }, { from: 30, to: 600, twist: 90 });
   await expectEdgeColors(photo, ['red', 'red']);
-  await tap(page, 'Close');
+  await page.keyboard.press('Escape');
 
   await open(page, 'Clip.mp4');
   await expect(page.locator('video[controls]')).toHaveJSProperty('duration', 4);
-  await page.keyboard.press('Escape');
+  await tap(page, 'Close');
 
   await open(page, 'Manual.pdf');
   await expect(text(page, 'Page 2 of 3')).toBeVisible();

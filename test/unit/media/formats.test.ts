@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { measureModel } from '../../../src/storage/media/formats/measureModel';
+import { shapeMesh } from '../../../src/scene/shapes';
+import { simplifyMesh } from '../../../src/scene/simplifyMesh';
+import { readModel } from '../../../src/storage/media/formats/readModel';
+import { buildProxyMeshes } from '../../../src/storage/media/formats/buildProxyMeshes';
 import { eraseLocation } from '../../../src/storage/media/formats/videoLocation';
 import { model, POSITION, TRIANGLE, video } from '../../support/sampleMedia';
 
@@ -72,7 +75,8 @@ describe('a video', () => {
 });
 
 describe('a model', () => {
-  const measure = changes => measureModel(ranged(model(changes)));
+  const measure = async changes =>
+    (await readModel(ranged(model(changes)))).bounds;
 
   test('is measured through the transforms of the nodes in its scene', async () => {
     const nodes = [
@@ -171,4 +175,54 @@ test('a video with bytes changed at random is never written outside its bounds',
     ),
     { seed: 3, numRuns: 300 },
   );
+});
+
+describe('a proxy mesh', () => {
+  async function buildProxyMesh(overrides) {
+    const file = ranged(model(overrides));
+    const [mesh] = await buildProxyMeshes(file, await readModel(file));
+    return mesh;
+  }
+
+  test("has the material's base colour", async () => {
+    const mesh = await buildProxyMesh({
+      meshes: [{ primitives: [{ attributes: { POSITION: 0 }, material: 0 }] }],
+      materials: [
+        { pbrMetallicRoughness: { baseColorFactor: [1, 0.22, 0, 1] } },
+      ],
+    });
+    expect(mesh.color).toBe('#ff8000');
+  });
+
+  test('keeps counter-clockwise winding under a mirroring transform', async () => {
+    const mesh = await buildProxyMesh({
+      nodes: [{ mesh: 0, scale: [-1, 1, 1] }],
+    });
+    expect(mesh.indices.map(index => mesh.positions[index])).toEqual([
+      [0.05, 0.1, 0],
+      [-0.05, -0.1, 0],
+      [0.05, -0.1, 0],
+    ]);
+  });
+});
+
+describe('a simplified sphere', () => {
+  const sphere = shapeMesh('sphere');
+
+  test('has under a third of the triangles', async () => {
+    const { indices } = await simplifyMesh(sphere, 6);
+    expect(indices.length).toBeLessThan(sphere.indices.length / 3);
+  });
+
+  test("is still closed, by Euler's formula", async () => {
+    const { positions, indices } = await simplifyMesh(sphere, 6);
+    expect(indices.length / 3).toBe(2 * positions.length - 4);
+  });
+
+  test('keeps its radius', async () => {
+    const { positions } = await simplifyMesh(sphere, 6);
+    for (const position of positions) {
+      expect(Math.hypot(...position)).toBeCloseTo(0.1, 2);
+    }
+  });
 });

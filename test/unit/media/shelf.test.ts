@@ -191,6 +191,33 @@ test('a preview whose picture the system removed is drawn again', async () => {
   expect(await phone.files.size(await load())).toBeGreaterThan(0);
 });
 
+describe('concurrent preview requests', () => {
+  /** Returns the number of renders in progress at the start of each render. */
+  async function loadPages(pageNumbers) {
+    const item = await importFile(picked('a.pdf', await pdf({ pages: 8 })));
+    const concurrencySamples = [];
+    let activeCount = 0;
+    function drawPdfPage(...args) {
+      concurrencySamples.push(++activeCount);
+      return phone.mediaTools.drawPdfPage(...args).finally(() => activeCount--);
+    }
+    const device = { ...phone, mediaTools: { drawPdfPage } };
+    await Promise.all(
+      pageNumbers.map(page => loadMedia(device, item, { size: 'stage', page })),
+    );
+    return concurrencySamples;
+  }
+
+  test('render each page once', async () => {
+    expect(await loadPages([1, 2, 1, 2, 1])).toHaveLength(2);
+  });
+
+  test('render at most three pages at a time', async () => {
+    const concurrencySamples = await loadPages([1, 2, 3, 4, 5, 6, 7, 8]);
+    expect(Math.max(...concurrencySamples)).toBeLessThanOrEqual(3);
+  });
+});
+
 test('deleting an item while it is Processing leaves nothing behind', async () => {
   const { finish } = await admitFiles(phone, courseId, [
     picked('a.mp4', video()),

@@ -15,7 +15,14 @@ export interface Accessor {
   max?: Vec3;
 }
 
-export interface GltfNode {
+export interface Primitive {
+  attributes: Record<string, number>;
+  indices?: number;
+  material?: number;
+  mode?: number;
+}
+
+interface GltfNode {
   children: number[];
   mesh?: number;
   skin?: number;
@@ -32,13 +39,7 @@ export interface Gltf {
   scene: number;
   scenes: { nodes: number[] }[];
   nodes: GltfNode[];
-  meshes: {
-    primitives: {
-      attributes: Record<string, number>;
-      indices?: number;
-      material?: number;
-    }[];
-  }[];
+  meshes: { primitives: Primitive[] }[];
   skins: { joints: number[]; inverseBindMatrices?: number }[];
   accessors: Accessor[];
   bufferViews: {
@@ -50,7 +51,12 @@ export interface Gltf {
   buffers: { uri?: string; byteLength: number }[];
   images: { uri?: string; bufferView?: number }[];
   textures: { source?: number }[];
-  materials: object[];
+  materials: {
+    pbrMetallicRoughness?: {
+      baseColorFactor?: number[];
+      baseColorTexture?: object;
+    };
+  }[];
 }
 
 export interface Glb {
@@ -86,6 +92,7 @@ const ITEM_SCHEMAS: Record<Exclude<keyof Gltf, 'scene'>, Joi.Schema> = {
         attributes: Joi.object().pattern(/./, whole).required(),
         indices: whole,
         material: whole,
+        mode: whole,
       })
       .required(),
   }),
@@ -108,7 +115,9 @@ const ITEM_SCHEMAS: Record<Exclude<keyof Gltf, 'scene'>, Joi.Schema> = {
   buffers: Joi.object({ uri: Joi.string(), byteLength: whole.required() }),
   images: Joi.object({ uri: Joi.string(), bufferView: whole }),
   textures: Joi.object({ source: whole }),
-  materials: Joi.object(),
+  materials: Joi.object({
+    pbrMetallicRoughness: { baseColorFactor: numbers.length(4) },
+  }),
 };
 
 function checked<Value>(schema: Joi.Schema, input: unknown): Value {

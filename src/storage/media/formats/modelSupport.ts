@@ -70,16 +70,16 @@ export function requireSupported(gltf: Gltf): void {
   }
 }
 
-function fitsItsView(
-  gltf: Gltf,
-  { bufferView, byteOffset, componentType, type, count }: Accessor,
-): boolean {
+export const getElementByteLength = ({ componentType, type }: Accessor) =>
+  (COMPONENT_BYTES[componentType] ?? NaN) * (COMPONENT_COUNTS[type] ?? NaN);
+
+function fitsItsView(gltf: Gltf, accessor: Accessor): boolean {
+  const { bufferView, byteOffset, count } = accessor;
   if (bufferView === undefined) {
     return true;
   }
   const { byteLength, byteStride } = itemAt(gltf.bufferViews, bufferView);
-  const itemBytes =
-    (COMPONENT_BYTES[componentType] ?? NaN) * (COMPONENT_COUNTS[type] ?? NaN);
+  const itemBytes = getElementByteLength(accessor);
   return (
     byteOffset + (byteStride || itemBytes) * (count - 1) + itemBytes <=
     byteLength
