@@ -6,7 +6,7 @@ const DEV_DATABASE = 'benchstep_dev';
 const ALREADY_EXISTS = ['42P04', '23505'];
 
 /** Its message says what to do, so show it without a stack. */
-export class PostgresUnavailable extends Error {}
+class PostgresUnavailable extends Error {}
 
 export interface ScratchDatabase {
   url: string;

@@ -4,7 +4,7 @@ export function stageAssetIds(stage: Pick<Stage, 'elements'>): string[] {
   return [...new Set(stage.elements.flatMap(({ assetId }) => assetId ?? []))];
 }
 
-export function alignmentAssetIds(alignment: Alignment | null): string[] {
+function alignmentAssetIds(alignment: Alignment | null): string[] {
   return (
     alignment?.marks.flatMap(({ photoAssetId }) => photoAssetId ?? []) ?? []
   );

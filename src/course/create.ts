@@ -12,7 +12,7 @@ type Fields<T, Needed extends keyof T> = Pick<T, Needed> & Partial<T>;
 
 export const DEFAULT_FONT_SIZE = 24;
 
-export const ELEMENT_DEFAULTS: Omit<StageElement, 'id' | 'kind' | 'name'> = {
+const ELEMENT_DEFAULTS: Omit<StageElement, 'id' | 'kind' | 'name'> = {
   posX: 0,
   posY: 0,
   posZ: 0,

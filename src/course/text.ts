@@ -6,7 +6,7 @@ export type TextField = keyof typeof MAX_LENGTH;
 const COPY_SUFFIX = ' (copy)';
 
 /** Length in code points, so that an emoji counts once. */
-export function textLength(text: string): number {
+function textLength(text: string): number {
   return Array.from(text).length;
 }
 

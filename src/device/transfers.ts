@@ -1,4 +1,4 @@
-export interface TransferRequest {
+interface TransferRequest {
   url: string;
   headers: Record<string, string>;
   path: string;

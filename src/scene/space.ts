@@ -10,7 +10,7 @@ export const IDENTITY: Transform = {
   scale: 1,
 };
 
-export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 // gl-matrix writes into its first argument. Plain arrays keep double precision, and cross to native code.

@@ -1,6 +1,6 @@
 import { createLogger } from '../../server/src/logger';
 import { MODELS, startModelServer } from '../support/modelServer';
-import { startScratchBackend } from '../support/scratchBackend';
+import { startScratchBackend } from '../../dev/backend/scratchBackend';
 import { requestCourse } from './support/generating';
 import {
   button,

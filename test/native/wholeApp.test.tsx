@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry, PixelRatio } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, PixelRatio } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import {
@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import sample from '../../assets/samples/gate-valve.json';
 import { emit, layOut, nativeViews } from './phone/nativeViews';
+import { newFile } from './phone/sandbox';
 import {
   ReactNativeKCKeepAwake,
   RNPermissions,
@@ -131,14 +132,27 @@ test('without the camera, a stage is built in the preview and survives a restart
     /^Lesson 1/,
     'Add stage',
     /^Blank stage/,
-    'Add shape',
-    'Sphere',
   );
   expect(screen.getByText(/^Camera is off/)).toBeOnTheScreen();
+  await press('Add shape', 'Sphere');
   screen.unmount();
 
   await launch();
   await press(/^Valve Basics/, 'Play');
   expect(nativeViews('VRT3DSceneNavigator').length).toBe(1);
   expect(nativeViews('VRTGeometry').length).toBe(1);
+});
+
+test('a course file opened from another app plays while another Player is in the stack', async () => {
+  RNPermissions.request.mockResolvedValue('blocked');
+  await launch();
+  await press(/^Fix a puncture/);
+  const file = newFile('Valve.json', JSON.stringify(sample));
+  await act(async () =>
+    DeviceEventEmitter.emit('url', { url: `file://${file}` }),
+  );
+  await settle();
+  await press('Play');
+  expect(nativeViews('VRT3DSceneNavigator').length).toBe(1);
+  await playThrough(sample.lessons[0].stages[0]);
 });

@@ -1,27 +1,37 @@
-import { useRef, type RefObject } from 'react';
+import { useRef } from 'react';
 import {
   ScrollView,
+  StyleSheet,
+  View,
   type HostInstance,
   type LayoutChangeEvent,
   type ScrollViewProps,
-  type View,
 } from 'react-native';
 import { space } from '../../config/theme';
 
-// Scrolls fields, and keeps the one in use in sight when the keyboard takes its room.
-export function FormScroll(props: ScrollViewProps) {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null) as RefObject<View>;
-  const focused = useRef<HostInstance | null>(null);
-  const scrolled = useRef(0);
+// A ScrollView that keeps the focused input visible when the keyboard reduces its height.
+export function FormScroll({
+  contentContainerStyle,
+  children,
+  ...props
+}: ScrollViewProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const contentView = useRef<View>(null);
+  const focusedInput = useRef<HostInstance | null>(null);
+  const scrollOffset = useRef(0);
 
-  function revealFocused({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    focused.current?.measureLayout(
-      content.current,
-      (_x, top, _width, height) => {
+  function scrollToFocusedInput({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent) {
+    if (!contentView.current) {
+      return;
+    }
+    focusedInput.current?.measureLayout(
+      contentView.current,
+      (_left, top, _width, height) => {
         const y = Math.min(top, top + height + space.section - layout.height);
-        if (y > scrolled.current) {
-          scroller.current?.scrollTo({ y, animated: false });
+        if (y > scrollOffset.current) {
+          scrollView.current?.scrollTo({ y, animated: false });
         }
       },
     );
@@ -30,17 +40,27 @@ export function FormScroll(props: ScrollViewProps) {
   return (
     <ScrollView
       {...props}
-      ref={scroller}
+      ref={scrollView}
       tabIndex={0}
-      innerViewRef={content}
+      contentContainerStyle={styles.contentContainer}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) =>
-        (scrolled.current = nativeEvent.contentOffset.y)
+        (scrollOffset.current = nativeEvent.contentOffset.y)
       }
-      onFocus={({ target }) => (focused.current = target)}
-      onBlur={() => (focused.current = null)}
-      onLayout={revealFocused}
-    />
+      onLayout={scrollToFocusedInput}
+    >
+      <View
+        ref={contentView}
+        collapsable={false}
+        style={contentContainerStyle}
+        onFocus={({ target }) => (focusedInput.current = target)}
+        onBlur={() => (focusedInput.current = null)}
+      >
+        {children}
+      </View>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ contentContainer: { flexGrow: 1 } });

@@ -56,11 +56,7 @@ export function FormPanel({
         <IconButton bare icon={X} label={t('common.close')} onPress={onClose} />
       </View>
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <FormScroll
-        key={scrollKey}
-
-        contentContainerStyle={styles.content}
-      >
+      <FormScroll key={scrollKey} contentContainerStyle={styles.content}>
         {children}
       </FormScroll>
     </Panel>

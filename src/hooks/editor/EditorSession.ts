@@ -19,7 +19,7 @@ export const INSPECTOR_TABS = [
   'triggers',
 ] as const;
 
-export type InspectorTab = (typeof INSPECTOR_TABS)[number];
+type InspectorTab = (typeof INSPECTOR_TABS)[number];
 
 export interface EditorState {
   history: History;

@@ -72,8 +72,7 @@ async function loadEntry(
     cached ??
     decodeSemaphore.runExclusive(
       () => writeEntry(files, directory, variant, generatePreview),
-      1,
-      priority,
+      { priority },
     )
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '../support/media';
 import { button, heading, tap, text, type } from '../support/screen';
 import { expect, test } from '../support/test';
-import { centerOf } from '../support/touch';
+import { centerOf, drag } from '../support/touch';
 
 async function pickCover(page) {
   await tap(page, 'Choose cover');
@@ -29,11 +29,7 @@ test("a new course's cover is the part of the photo that was framed", async ({
 
   await tap(page, 'Zoom in', 'Zoom in');
   const { y } = await centerOf(frame);
-  // After a fast touch drag, Chromium consumes the next tap to cancel the fling.
-  await page.mouse.move(340, y);
-  await page.mouse.down();
-  await page.mouse.move(40, y, { steps: 16 });
-  await page.mouse.up();
+  await drag(page, { x: 340, y }, { x: 40, y });
   await expectEdgeColors(frame, ['blue', 'blue']);
 
   await tap(page, 'Use this cover', 'Save');

@@ -46,7 +46,7 @@ export function countStoredFiles(page, folderName = 'media') {
 }
 
 /** Which of the sample photo's colours the screen shows at a point. */
-export async function colorAt(page, { x, y }) {
+async function colorAt(page, { x, y }) {
   const shot = await page.screenshot({ clip: { x, y, width: 1, height: 1 } });
   const [red, green, blue] = await sharp(shot).raw().toBuffer();
   return (

@@ -1,5 +1,8 @@
 const STEPS = 16;
 
+/** Lifting a moving finger starts a fling, and Chromium consumes the next tap to cancel it. */
+const RELEASE_DELAY_MS = 120;
+
 export async function centerOf(locator) {
   // This also waits until it has stopped moving.
   await locator.scrollIntoViewIfNeeded();
@@ -25,6 +28,7 @@ export async function gesture(
     await send('touchMove', fingersAt(step / STEPS));
   }
   await beforeLifting?.();
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await send('touchEnd', []);
   await chrome.detach();
 }

@@ -59,15 +59,13 @@ const edit = fc.oneof(
     fields => stage =>
       addFragment(stage, { elements: [createElement(fields)], triggers: [] }),
   ),
-  fc
-    .constantFrom(...KIT_ITEMS)
-    .map(
-      item => stage =>
-        addFragment(stage, {
-          elements: kitElements(item, english, stage.elements),
-          triggers: [],
-        }),
-    ),
+  fc.constantFrom(...KIT_ITEMS).map(
+    item => stage =>
+      addFragment(stage, {
+        elements: kitElements(item, english, stage.elements),
+        triggers: [],
+      }),
+  ),
   fc
     .tuple(
       selection,
