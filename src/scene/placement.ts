@@ -1,4 +1,5 @@
 import { isInView, type Eye } from './eye';
+import { UNIT_SIZE } from './shapes';
 import {
   add,
   boundsOf,
@@ -35,6 +36,14 @@ function nearestFirst(): Vec3[] {
     .sort((a, b) => cost(a) - cost(b)));
 }
 
+/** The bounding box, at least `UNIT_SIZE` deep, so that flat elements do not occlude each other. */
+function getClearanceBox(solids: readonly Solid[]): Box {
+  const { min, max } = boundsOf(solids);
+  const missingDepth = Math.max(0, UNIT_SIZE - (max[2] - min[2]));
+  const padding: Vec3 = [0, 0, missingDepth / 2];
+  return { min: subtract(min, padding), max: add(max, padding) };
+}
+
 function areApart(a: Box, b: Box): boolean {
   return [...subtract(a.min, b.max), ...subtract(b.min, a.max)].some(
     gap => gap >= GAP,
@@ -50,14 +59,14 @@ export function focusOf({ position, forward }: Eye): Vec3 {
     : pointAlong(gaze, ARMS_LENGTH);
 }
 
-/** The move that rests newcomers on the surface near `focus`: clear of the others and, given an eye, in its view. */
-export function findRoom(
-  newcomers: readonly Solid[],
+/** The translation that puts `newSolids` on the surface near `focus`, clear of `others` and within the view of `eye`. */
+export function findPlacementOffset(
+  newSolids: readonly Solid[],
   others: readonly Solid[],
   focus: Vec3,
   eye: Eye | null,
 ): Vec3 {
-  const box = boundsOf(newcomers);
+  const box = getClearanceBox(newSolids);
   const middle = centerOf(box);
   const onGrid = (metres: number) =>
     Math.round(metres / SEARCH_STEP) * SEARCH_STEP;
@@ -67,9 +76,9 @@ export function findRoom(
     onGrid(focus[2]) - middle[2],
   ];
 
-  const taken = others.map(other => boundsOf([other]));
+  const occupiedBoxes = others.map(other => getClearanceBox([other]));
   const isClear = (move: Vec3) =>
-    taken.every(other =>
+    occupiedBoxes.every(other =>
       areApart(other, { min: add(box.min, move), max: add(box.max, move) }),
     );
   const moves = nearestFirst().map(offset => add(toFocus, offset));

@@ -51,7 +51,6 @@ export function StageCard({
       onPress={onOpen}
       corner={
         <IconButton
-          bare
           icon={EllipsisVertical}
           label={t('common.optionsFor', { name: stage.title })}
           onPress={onOptions}

@@ -1,7 +1,8 @@
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Image, Path, Rect, Text } from 'react-native-svg';
-import { fonts } from '../../config/theme';
+import { colors, fonts } from '../../config/theme';
 import { drawThumbnail, THUMBNAIL } from '../../scene/thumbnail/drawThumbnail';
 import type { SceneNode } from '../../scene/types';
 
@@ -14,6 +15,13 @@ const VIEW_BOX = `0 0 ${THUMBNAIL.width} ${THUMBNAIL.height}`;
 
 // A flat picture that fills its parent. Drawn from data, it is never stale and never shows a room.
 export const StageDrawing = memo(function ({ nodes }: StageDrawingProps) {
+  if (nodes.length === 0) {
+    return (
+      <View aria-hidden style={[styles.drawing, styles.emptyState]}>
+        <SquareDashed color={colors.borderStrong} />
+      </View>
+    );
+  }
   return (
     <View aria-hidden style={styles.drawing}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
@@ -77,5 +85,6 @@ function Card({ node: { body, size } }: { node: SceneNode }) {
 }
 
 const styles = StyleSheet.create({
+  emptyState: { alignItems: 'center', justifyContent: 'center' },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

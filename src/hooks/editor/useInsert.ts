@@ -5,7 +5,7 @@ import {
 } from '../../course/edits/elements';
 import type { StageElement } from '../../course/types';
 import { arrange } from '../../scene/arrange';
-import { findRoom, focusOf } from '../../scene/placement';
+import { findPlacementOffset, focusOf } from '../../scene/placement';
 import { ORIGIN } from '../../scene/space';
 import type { Vec3 } from '../../scene/types';
 import { useAttempt } from '../common/useErrors';
@@ -41,7 +41,7 @@ export function useInsert({ editor, space, nodesOf }: Workbench) {
       if (
         insert(
           { elements, triggers: [] },
-          findRoom(
+          findPlacementOffset(
             nodesOf(elements),
             nodesOf(editor.stage.elements),
             focus,

@@ -4,7 +4,7 @@ import { arrange, dragOnPlane } from '../../../src/scene/arrange';
 import { elementNode } from '../../../src/scene/elementNodes';
 import { isInView, previewEye } from '../../../src/scene/eye';
 import { pickNode } from '../../../src/scene/picking';
-import { findRoom } from '../../../src/scene/placement';
+import { findPlacementOffset } from '../../../src/scene/placement';
 import {
   combineRotations,
   rotationMatrix,
@@ -109,11 +109,18 @@ describe('a new element', () => {
   const newcomer = nodesOf(shape('New', { posY: 0 }));
 
   test('rests on the surface, clear of the others', () => {
-    expect(findRoom(newcomer, [], [0, 0, 0], null)).toEqual(
+    expect(findPlacementOffset(newcomer, [], [0, 0, 0], null)).toEqual(
       closeTo([0, 0.1, 0]),
     );
-    expect(findRoom(newcomer, nodesOf(shape('Old')), [0, 0, 0], null)).toEqual(
-      closeTo([0.25, 0.1, 0]),
+    expect(
+      findPlacementOffset(newcomer, nodesOf(shape('Old')), [0, 0, 0], null),
+    ).toEqual(closeTo([0.25, 0.1, 0]));
+  });
+
+  test('is placed beside a flat element, not in front of it', () => {
+    const panels = nodesOf(shape('Panel', { shape: 'panel', posY: 0.07 }));
+    expect(findPlacementOffset(panels, panels, [0, 0, 0], null)).toEqual(
+      closeTo([0.25, 0, 0]),
     );
   });
 
@@ -122,7 +129,12 @@ describe('a new element', () => {
       ...previewEye({ width: 390, height: 844 }),
       position: [0, 0.3, 0.4],
     };
-    const move = findRoom(newcomer, nodesOf(shape('Old')), [0, 0, 0], eye);
+    const move = findPlacementOffset(
+      newcomer,
+      nodesOf(shape('Old')),
+      [0, 0, 0],
+      eye,
+    );
     expect(isInView(eye, [0.25, 0.1, 0])).toBe(false);
     expect([isInView(eye, move), move]).toEqual([
       true,
