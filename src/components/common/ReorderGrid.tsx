@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { space } from '../../config/theme';
+import { useIncrementalCount } from '../../hooks/common/useIncrementalCount';
 
 interface ReorderGridProps<Item> {
   items: Item[];
@@ -18,6 +19,7 @@ interface ReorderGridProps<Item> {
 }
 
 const SETTLE_MS = 300;
+const MOUNT_BATCH_SIZE = 8;
 
 function createDragWatch() {
   let quietFrom = 0;
@@ -38,9 +40,15 @@ export function ReorderGrid<Item extends { id: string }>({
   onReorder,
 }: ReorderGridProps<Item>) {
   const [drag] = useState(createDragWatch);
+  // Sortable.Grid is not virtualized.
+  const mountedCount = useIncrementalCount(items.length, MOUNT_BATCH_SIZE);
+  const renderGridItem = useCallback<SortableGridRenderItem<Item>>(
+    ({ item, index }) => renderItem(item, index, drag.unlessDragged),
+    [renderItem, drag],
+  );
   return (
     <Sortable.Grid
-      data={items}
+      data={items.slice(0, mountedCount)}
       columns={columns}
       rowGap={space.gap}
       columnGap={space.gap}
@@ -49,14 +57,13 @@ export function ReorderGrid<Item extends { id: string }>({
       dragActivationDelay={300}
       itemEntering={null}
       itemExiting={null}
-      renderItem={({ item, index }) =>
-        renderItem(item, index, drag.unlessDragged)
-      }
+      renderItem={renderGridItem}
       onDragStart={drag.started}
       onDragEnd={({ data, fromIndex, toIndex }) => {
         drag.ended();
         if (fromIndex !== toIndex) {
-          onReorder(data.map(({ id }) => id));
+          const reordered = [...data, ...items.slice(data.length)];
+          onReorder(reordered.map(({ id }) => id));
         }
       }}
     />

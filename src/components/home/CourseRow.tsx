@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import type { CourseSummary } from '../../storage/courses/courses';
@@ -10,7 +11,11 @@ interface CourseRowProps {
 }
 
 // One row of the grid. A short row keeps its cards as narrow as the others.
-export function CourseRow({ courses, columns, onDuplicate }: CourseRowProps) {
+export const CourseRow = memo(function ({
+  courses,
+  columns,
+  onDuplicate,
+}: CourseRowProps) {
   return (
     <View style={styles.row}>
       {Array.from({ length: columns }, (_, column) => courses[column]).map(
@@ -22,7 +27,7 @@ export function CourseRow({ courses, columns, onDuplicate }: CourseRowProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.gap, paddingBottom: space.gap },
