@@ -69,8 +69,8 @@ export function CompletionCard({
               onPress={() => duplicate.start(courseId)}
             />
           )}
+          <Button variant="primary" label={t('common.done')} onPress={onDone} />
         </ButtonRow>
-        <Button variant="primary" label={t('common.done')} onPress={onDone} />
       </Dialog>
       <DuplicateProgress progress={duplicate.progress} />
     </>
