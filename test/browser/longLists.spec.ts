@@ -36,3 +36,16 @@ test('the last of 30 stages gets its thumbnail when scrolled into view', async (
     });
   }).toPass();
 });
+
+test('"Add lesson" keeps its position while 50 lessons mount', async ({
+  page,
+}) => {
+  await importCourse(page, courseOf(...Array(50).fill([])));
+  await button(page, /^9 Lesson 9 /).waitFor();
+  const initialBox = await button(page, 'Add lesson').boundingBox();
+
+  await button(page, /^50 Lesson 50 /).waitFor();
+
+  const finalBox = await button(page, 'Add lesson').boundingBox();
+  expect(Math.abs(finalBox.y - initialBox.y)).toBeLessThan(finalBox.height / 2);
+});

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -42,30 +43,45 @@ export function ReorderGrid<Item extends { id: string }>({
   const [drag] = useState(createDragWatch);
   // Sortable.Grid is not virtualized.
   const mountedCount = useIncrementalCount(items.length, MOUNT_BATCH_SIZE);
+  const [minItemHeight, setMinItemHeight] = useState<number | null>(null);
+  // Reserves space for unmounted rows, so that the controls below the grid do not move.
+  const rowCount = Math.ceil(items.length / columns);
+  const minHeight = rowCount * ((minItemHeight ?? 0) + space.gap) - space.gap;
+
+  const recordItemHeight = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    const { height } = nativeEvent.layout;
+    setMinItemHeight(previous => Math.min(previous ?? height, height));
+  }, []);
   const renderGridItem = useCallback<SortableGridRenderItem<Item>>(
-    ({ item, index }) => renderItem(item, index, drag.unlessDragged),
-    [renderItem, drag],
+    ({ item, index }) => (
+      <View onLayout={recordItemHeight}>
+        {renderItem(item, index, drag.unlessDragged)}
+      </View>
+    ),
+    [renderItem, drag, recordItemHeight],
   );
   return (
-    <Sortable.Grid
-      data={items.slice(0, mountedCount)}
-      columns={columns}
-      rowGap={space.gap}
-      columnGap={space.gap}
-      scrollableRef={scrollRef}
-      activeItemScale={1.03}
-      dragActivationDelay={300}
-      itemEntering={null}
-      itemExiting={null}
-      renderItem={renderGridItem}
-      onDragStart={drag.started}
-      onDragEnd={({ data, fromIndex, toIndex }) => {
-        drag.ended();
-        if (fromIndex !== toIndex) {
-          const reordered = [...data, ...items.slice(data.length)];
-          onReorder(reordered.map(({ id }) => id));
-        }
-      }}
-    />
+    <View style={{ minHeight }}>
+      <Sortable.Grid
+        data={items.slice(0, mountedCount)}
+        columns={columns}
+        rowGap={space.gap}
+        columnGap={space.gap}
+        scrollableRef={scrollRef}
+        activeItemScale={1.03}
+        dragActivationDelay={300}
+        itemEntering={null}
+        itemExiting={null}
+        renderItem={renderGridItem}
+        onDragStart={drag.started}
+        onDragEnd={({ data, fromIndex, toIndex }) => {
+          drag.ended();
+          if (fromIndex !== toIndex) {
+            const reordered = [...data, ...items.slice(data.length)];
+            onReorder(reordered.map(({ id }) => id));
+          }
+        }}
+      />
+    </View>
   );
 }
