@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { cleanPhone } from '../../cloud/typedValues';
 import { usePhoneNumber } from '../../hooks/account/useAccount';
 import { useNeedsConnection } from '../../hooks/account/useCloud';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
@@ -39,9 +39,9 @@ export function PhoneSheet({ confirmed, onClose }: PhoneSheetProps) {
     >
       {texted ? (
         <>
-          <AppText tone="secondary">
+          <Typography tone="secondary">
             {t('account.phone.sent', { phone: texted })}
-          </AppText>
+          </Typography>
           <CodeForm
             confirmLabel={t('account.phone.confirm')}
             onConfirm={code => confirm.run(code).then(onClose)}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCourseCheck } from '../../hooks/check/useCourseCheck';
 import { useStableCallback } from '../../hooks/common/useStableCallback';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { Loaded } from '../common/Loaded';
 import { ProgressBar } from '../common/ProgressBar';
@@ -61,7 +61,7 @@ export function CourseCheckSheet({
     >
       {isChecking ? (
         <>
-          <AppText tone="secondary">{t('check.running')}</AppText>
+          <Typography tone="secondary">{t('check.running')}</Typography>
           <ProgressBar fraction={progress} label={t('check.running')} />
         </>
       ) : (

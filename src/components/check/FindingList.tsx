@@ -10,9 +10,9 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Problem } from '../../playback/check/findProblems';
+import type { ProblemKind } from '../../playback/check/findProblems';
 import type { PlacedFinding } from '../../storage/courses/checkCourse';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { StateMessage } from '../common/StateMessage';
@@ -24,7 +24,7 @@ interface FindingListProps {
 
 const PAGE_SIZE = 30;
 
-const ICONS: Record<Problem, LucideIcon> = {
+const ICONS: Record<ProblemKind, LucideIcon> = {
   damaged: FileX,
   deadEnd: OctagonX,
   noWayToEnd: OctagonX,
@@ -60,9 +60,9 @@ export function FindingList({ courseId, findings }: FindingListProps) {
         });
   return (
     <>
-      <AppText tone="secondary">
+      <Typography tone="secondary">
         {t('check.found', { count: findings.length })}
-      </AppText>
+      </Typography>
       {findings.slice(0, shownCount).map(finding => {
         const { problem, names, place, stage } = finding;
         return (

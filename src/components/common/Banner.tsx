@@ -8,7 +8,7 @@ import {
   textColors,
   type Tone,
 } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -28,14 +28,14 @@ export function Banner({
   return (
     <View style={[styles.banner, { borderColor: textColors[tone] }]}>
       <Icon size={18} color={textColors[tone]} />
-      <AppText size="small" aria-live="polite" style={styles.message}>
+      <Typography size="small" aria-live="polite" style={styles.message}>
         {message}
-      </AppText>
+      </Typography>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText size="small" weight="bold" tone={tone}>
+          <Typography size="small" weight="bold" tone={tone}>
             {action.label}
-          </AppText>
+          </Typography>
         </Touchable>
       )}
     </View>

@@ -16,7 +16,7 @@ import {
   type Tone,
 } from '../../config/theme';
 import { useDevice } from '../../hooks/common/useDevice';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -82,18 +82,18 @@ export function Button({
           </View>
         )}
         <View style={styles.words}>
-          <AppText
+          <Typography
             size={compact ? 'small' : 'body'}
             weight="bold"
             tone={tone}
             centered
           >
             {label}
-          </AppText>
+          </Typography>
           {note ? (
-            <AppText size="caption" centered>
+            <Typography size="caption" centered>
               {note}
-            </AppText>
+            </Typography>
           ) : null}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space, type Tone } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -38,12 +38,12 @@ export function Card({
       >
         {picture}
         <View style={styles.words}>
-          <AppText weight="bold" numberOfLines={titleLines}>
+          <Typography weight="bold" numberOfLines={titleLines}>
             {title}
-          </AppText>
-          <AppText size="caption" tone={captionTone}>
+          </Typography>
+          <Typography size="caption" tone={captionTone}>
             {caption}
-          </AppText>
+          </Typography>
           {children}
         </View>
       </Touchable>

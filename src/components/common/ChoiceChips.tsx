@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Field } from './Field';
 import { Touchable } from './Touchable';
 
@@ -36,9 +36,9 @@ export function ChoiceChips<Value extends string | number>({
             onPress={() => onChange(choice.value)}
             style={[styles.chip, choice.value === value && styles.chosen]}
           >
-            <AppText size="small" weight="medium" centered numberOfLines={2}>
+            <Typography size="small" weight="medium" centered numberOfLines={2}>
               {choice.label}
-            </AppText>
+            </Typography>
           </Touchable>
         ))}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { FormScroll } from './FormScroll';
 import { Heading } from './Heading';
 import { Overlay } from './Overlay';
@@ -37,9 +37,9 @@ export function Dialog({
         {picture}
         <Heading centered={!!picture}>{title}</Heading>
         {message ? (
-          <AppText tone="secondary" centered={!!picture}>
+          <Typography tone="secondary" centered={!!picture}>
             {message}
-          </AppText>
+          </Typography>
         ) : null}
         {children}
       </FormScroll>

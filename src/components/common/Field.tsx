@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 
 interface FieldProps {
   label: string;
@@ -14,18 +14,18 @@ export function Field({ label, error, hint, children }: FieldProps) {
   const remark = error || hint;
   return (
     <View style={styles.field}>
-      <AppText size="small" weight="medium" tone="secondary">
+      <Typography size="small" weight="medium" tone="secondary">
         {label}
-      </AppText>
+      </Typography>
       {children}
       {remark ? (
-        <AppText
+        <Typography
           size="caption"
           tone={error ? 'wrong' : 'faint'}
           role={error ? 'alert' : undefined}
         >
           {remark}
-        </AppText>
+        </Typography>
       ) : null}
     </View>
   );

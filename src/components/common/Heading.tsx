@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 
 // Screen readers jump between headings, so titles say that they are one.
-export function Heading(props: ComponentProps<typeof AppText>) {
-  return <AppText role="heading" size="title" weight="bold" {...props} />;
+export function Heading(props: ComponentProps<typeof Typography>) {
+  return <Typography role="heading" size="title" weight="bold" {...props} />;
 }

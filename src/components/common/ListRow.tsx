@@ -10,7 +10,7 @@ import {
   textColors,
   type Tone,
 } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -45,13 +45,13 @@ export function ListRow({
         leading
       )}
       <View style={styles.words}>
-        <AppText weight="medium" tone={tone}>
+        <Typography weight="medium" tone={tone}>
           {title}
-        </AppText>
+        </Typography>
         {subtitle ? (
-          <AppText size="caption" tone="secondary">
+          <Typography size="caption" tone="secondary">
             {subtitle}
-          </AppText>
+          </Typography>
         ) : null}
       </View>
     </>

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 
 interface NumberBadgeProps {
   number: number;
@@ -10,9 +10,9 @@ interface NumberBadgeProps {
 export function NumberBadge({ number, style }: NumberBadgeProps) {
   return (
     <View style={[styles.badge, style]}>
-      <AppText size="small" weight="bold">
+      <Typography size="small" weight="bold">
         {number}
-      </AppText>
+      </Typography>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
   textColors,
   type Tone,
 } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Heading } from './Heading';
 
 interface StateMessageProps {
@@ -38,9 +38,9 @@ export function StateMessage({
         {title}
       </Heading>
       {message ? (
-        <AppText size="small" tone="secondary" centered>
+        <Typography size="small" tone="secondary" centered>
           {message}
-        </AppText>
+        </Typography>
       ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>

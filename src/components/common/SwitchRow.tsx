@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
-import { AppText } from './AppText';
+import { Typography } from './Typography';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
@@ -22,11 +22,11 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
       style={styles.row}
     >
       <View style={styles.words}>
-        <AppText weight="medium">{label}</AppText>
+        <Typography weight="medium">{label}</Typography>
         {hint ? (
-          <AppText size="caption" tone="secondary">
+          <Typography size="caption" tone="secondary">
             {hint}
-          </AppText>
+          </Typography>
         ) : null}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>

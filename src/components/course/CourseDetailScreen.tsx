@@ -10,7 +10,7 @@ import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useCourse } from '../../hooks/course/useCourses';
 import { useLessons } from '../../hooks/course/useLessons';
 import { useCourseLink } from '../../hooks/sharing/useSharedCourse';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { Loaded } from '../common/Loaded';
@@ -53,7 +53,7 @@ export function CourseDetailScreen({
               <CourseCover course={course} style={styles.cover} />
               <Heading size="display">{course.title}</Heading>
               {course.description ? (
-                <AppText tone="secondary">{course.description}</AppText>
+                <Typography tone="secondary">{course.description}</Typography>
               ) : null}
               <Button
                 variant="primary"

@@ -5,7 +5,7 @@ import { useConnection } from '../../hooks/account/useCloud';
 import { useBackupState } from '../../hooks/sharing/useBackup';
 import { useDeleteCourse } from '../../hooks/sharing/useDeleteCourse';
 import type { CourseSummary } from '../../storage/courses/courses';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -49,9 +49,9 @@ export function DeleteCourseDialog({
         />
       )}
       {hasBackup && !isOnline && (
-        <AppText size="small" tone="accent">
+        <Typography size="small" tone="accent">
           {t('sharing.delete.offline')}
-        </AppText>
+        </Typography>
       )}
     </ConfirmDialog>
   );

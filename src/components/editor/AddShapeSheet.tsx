@@ -6,7 +6,7 @@ import { KIT_ITEMS, kitElements } from '../../course/kit';
 import { SHAPE_KINDS, type Stage, type StageElement } from '../../course/types';
 import { useTranslate } from '../../hooks/common/useErrors';
 import { elementNode } from '../../scene/elementNodes';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Heading } from '../common/Heading';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
@@ -45,9 +45,9 @@ export function AddShapeSheet({ stage, onPick, onClose }: AddShapeSheetProps) {
               nodes={elements.map(element => elementNode(element))}
             />
           </View>
-          <AppText size="caption" weight="medium" centered>
+          <Typography size="caption" weight="medium" centered>
             {elements[0]?.name}
-          </AppText>
+          </Typography>
         </Touchable>
       ))}
     </View>

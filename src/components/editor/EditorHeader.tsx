@@ -12,7 +12,7 @@ import { colors, space } from '../../config/theme';
 import { useStore } from '../../hooks/common/useStore';
 import { canUndo } from '../../hooks/editor/EditorSession';
 import type { Workbench } from '../../hooks/editor/useWorkbench';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
@@ -53,14 +53,14 @@ export function EditorHeader({
         style={styles.shrinking}
       >
         <Pill style={styles.title}>
-          <AppText
+          <Typography
             size="small"
             weight="medium"
             numberOfLines={2}
             style={styles.shrinking}
           >
             {title}
-          </AppText>
+          </Typography>
           <ChevronDown size={16} color={colors.white} style={styles.chevron} />
         </Pill>
       </Touchable>

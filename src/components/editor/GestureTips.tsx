@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../config/theme';
 import { usePreference } from '../../hooks/common/usePreference';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 
 const TIPS = [
@@ -37,7 +37,9 @@ export function GestureTips() {
         {TIPS.map(({ name, icon: Icon }) => (
           <View key={name} style={styles.tip}>
             <Icon size={22} color={colors.accent} />
-            <AppText style={styles.words}>{t(`editor.tips.${name}`)}</AppText>
+            <Typography style={styles.words}>
+              {t(`editor.tips.${name}`)}
+            </Typography>
           </View>
         ))}
         <Button

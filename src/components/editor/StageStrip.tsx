@@ -7,7 +7,7 @@ import { colors, radii, sizes, space } from '../../config/theme';
 import { useStore } from '../../hooks/common/useStore';
 import type { EditorSession } from '../../hooks/editor/EditorSession';
 import type { useStageSwitching } from '../../hooks/editor/useStageSwitching';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
@@ -51,12 +51,12 @@ export function StageStrip({ editor, switching }: StageStripProps) {
                 onPress={() => switching.open(id)}
                 style={[styles.number, id === openId && styles.open]}
               >
-                <AppText
+                <Typography
                   weight="bold"
                   tone={id === openId ? 'onLight' : 'primary'}
                 >
                   {index + 1}
-                </AppText>
+                </Typography>
               </Touchable>
             ))}
           </View>

@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import type { Course } from '../../course/types';
 import { useSaveDraft } from '../../hooks/generate/useSaveDraft';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -46,7 +46,7 @@ export function DraftPreview({ draft, onDiscard }: DraftPreviewProps) {
     >
       <Banner icon={Sparkles} message={t('generate.draftNotice')} />
       <Heading size="display">{draft.title}</Heading>
-      <AppText tone="secondary">{draft.description}</AppText>
+      <Typography tone="secondary">{draft.description}</Typography>
       {draft.lessons.map((lesson, index) => (
         <DraftLesson
           key={lesson.id}

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import type { GenerationRequest } from '../../course/api/generation';
 import { useElapsedSeconds } from '../../hooks/generate/useElapsedSeconds';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { ProgressBar } from '../common/ProgressBar';
 import { StateMessage } from '../common/StateMessage';
 
@@ -32,9 +32,9 @@ export function GenerationProgress({
         fraction={seconds / (seconds + halfway)}
         label={t('generate.writing')}
       />
-      <AppText size="small" tone="faint" centered aria-live="polite">
+      <Typography size="small" tone="faint" centered aria-live="polite">
         {t(isSecondTry ? 'generate.secondTry' : 'generate.patience')}
-      </AppText>
+      </Typography>
     </StateMessage>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useProgress } from '../../hooks/player/useProgress';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface PlayedShareProps {
@@ -29,9 +29,9 @@ export function PlayedShare({ courseId }: PlayedShareProps) {
           color={isComplete ? colors.right : colors.accent}
         />
       </View>
-      <AppText size="caption" tone={isComplete ? 'right' : 'accent'}>
+      <Typography size="caption" tone={isComplete ? 'right' : 'accent'}>
         {label}
-      </AppText>
+      </Typography>
     </View>
   );
 }

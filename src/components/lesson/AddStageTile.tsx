@@ -9,7 +9,7 @@ import type { Stage } from '../../course/types';
 import { useAttempt } from '../../hooks/common/useErrors';
 import { useStageListEdits } from '../../hooks/course/useStages';
 import type { LessonRef } from '../../storage/courses/lessons';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Touchable } from '../common/Touchable';
 import { AddStageSheet } from '../templates/AddStageSheet';
 
@@ -46,7 +46,7 @@ export function AddStageTile({ lesson, stageCount }: AddStageTileProps) {
     <>
       <Touchable onPress={() => attempt(open)} style={styles.tile}>
         <Plus size={24} color={colors.white} />
-        <AppText weight="bold">{t('course.stage.add')}</AppText>
+        <Typography weight="bold">{t('course.stage.add')}</Typography>
       </Touchable>
       {step !== 'closed' && (
         <AddStageSheet

@@ -14,7 +14,7 @@ import { useLessons } from '../../hooks/course/useLessons';
 import { useStageListEdits, useStages } from '../../hooks/course/useStages';
 import type { LessonRef } from '../../storage/courses/lessons';
 import type { StageSummary } from '../../storage/courses/readStages';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { ReorderGrid } from '../common/ReorderGrid';
@@ -48,10 +48,10 @@ function LessonTitle({ courseId, lessonId }: LessonRef) {
   const index = lessons.findIndex(({ id }) => id === lessonId);
   return course && lessons[index] ? (
     <View>
-      <AppText
+      <Typography
         size="small"
         tone="secondary"
-      >{`${course.title} · ${t('course.lesson.numbered', { number: index + 1 })}`}</AppText>
+      >{`${course.title} · ${t('course.lesson.numbered', { number: index + 1 })}`}</Typography>
       <Heading size="display">{lessons[index].title}</Heading>
     </View>
   ) : null;

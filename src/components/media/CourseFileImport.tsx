@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../device/pickers';
 import { useErrorText } from '../../hooks/common/useErrors';
 import { useCourseImport } from '../../hooks/media/useCourseFiles';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { ProgressDialog } from '../common/ProgressDialog';
@@ -50,10 +50,10 @@ export function CourseFileImport({ file, onDone }: CourseFileImportProps) {
         message={t('media.file.absentHint')}
         onClose={() => open(courseId)}
       >
-        <AppText weight="medium">
+        <Typography weight="medium">
           {absent.slice(0, NAMES_SHOWN).join('\n')}
           {absent.length > NAMES_SHOWN && '\n…'}
-        </AppText>
+        </Typography>
         <Button
           variant="primary"
           label={t('media.file.open')}

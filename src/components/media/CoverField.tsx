@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, Keyboard, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space, textColors } from '../../config/theme';
 import type { CoverDraft, InfoWithCover } from '../../storage/media/cover';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Field } from '../common/Field';
@@ -77,7 +77,7 @@ export function CoverField({ courseId, control }: CoverFieldProps) {
       ) : (
         <Touchable onPress={pick} style={[styles.picture, styles.empty]}>
           <ImagePlus size={28} color={textColors.secondary} />
-          <AppText weight="bold">{t('media.cover.choose')}</AppText>
+          <Typography weight="bold">{t('media.cover.choose')}</Typography>
         </Touchable>
       )}
       {isPicking && (

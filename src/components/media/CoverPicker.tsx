@@ -9,7 +9,7 @@ import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useCoverCrop, useCoverDraft } from '../../hooks/media/useCoverDraft';
 import { usePanZoom } from '../../hooks/media/usePanZoom';
 import type { CoverDraft } from '../../storage/media/cover';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
@@ -82,9 +82,9 @@ function CropSheet({ draft, onChosen, onClose }: CropSheetProps) {
         panZoom={panZoom}
         style={[styles.frame, { maxWidth }]}
       />
-      <AppText size="small" tone="secondary" centered>
+      <Typography size="small" tone="secondary" centered>
         {t('media.cover.positionHint')}
-      </AppText>
+      </Typography>
       <View style={styles.controls}>
         <Pill>
           {MOVES.map(({ name, icon, x, y }) => (

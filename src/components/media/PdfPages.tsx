@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useDevice } from '../../hooks/common/useDevice';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 
@@ -37,9 +37,9 @@ export function PdfPages({ firstPage, pageCount, ...source }: PdfPagesProps) {
           disabled={page <= 1}
           onPress={() => setPage(page - 1)}
         />
-        <AppText weight="medium" aria-live="polite">
+        <Typography weight="medium" aria-live="polite">
           {t('media.viewer.page', { page, pageCount })}
-        </AppText>
+        </Typography>
         <IconButton
           bare
           icon={ChevronRight}

@@ -12,7 +12,7 @@ import {
 } from '../../config/theme';
 import { useShelf, type ShelfEntry } from '../../hooks/media/useShelf';
 import type { ShelfItem } from '../../storage/media/shelf';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Touchable } from '../common/Touchable';
 import { ShelfDialogs, type ShelfDialog } from './ShelfDialogs';
 import { ShelfPicker } from './ShelfPicker';
@@ -96,9 +96,9 @@ export const Shelf = memo(function ({ courseId, onPlace }: ShelfProps) {
           ) : null
         }
         ListEmptyComponent={
-          <AppText size="small" tone="faint" style={styles.hint}>
+          <Typography size="small" tone="faint" style={styles.hint}>
             {t('media.shelf.emptyHint')}
-          </AppText>
+          </Typography>
         }
       />
       <ShelfDialogs
@@ -124,9 +124,9 @@ function Tile({ caption, label, tone, children, ...presses }: TileProps) {
   return (
     <Touchable {...presses} aria-label={label} style={styles.tile}>
       {children}
-      <AppText size="caption" weight="medium" tone={tone}>
+      <Typography size="caption" weight="medium" tone={tone}>
         {caption}
-      </AppText>
+      </Typography>
     </Touchable>
   );
 }

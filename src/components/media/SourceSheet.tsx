@@ -16,7 +16,7 @@ import {
   type SourceName,
 } from '../../hooks/media/useMediaSources';
 import { LIMITS_IN_MB } from '../../storage/media/MediaFault';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Banner } from '../common/Banner';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
@@ -83,12 +83,12 @@ export function SourceSheet({
           ),
         )}
       </View>
-      <AppText size="caption" tone="faint">
+      <Typography size="caption" tone="faint">
         {t(
           options.videos ? 'media.advice.tooLarge' : 'media.source.photoLimit',
           LIMITS_IN_MB,
         )}
-      </AppText>
+      </Typography>
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { useCourse } from '../../hooks/course/useCourses';
 import { useDuplicateCourse } from '../../hooks/course/useDuplicateCourse';
 import { useCue } from '../../hooks/player/useGuidanceSound';
 import { MOST_STARS, summarizeRun, type Run } from '../../playback/run';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Dialog } from '../common/Dialog';
@@ -101,12 +101,12 @@ function Stars({ earned }: { earned: number }) {
 function Figure({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.figure}>
-      <AppText size="title" weight="bold" centered>
+      <Typography size="title" weight="bold" centered>
         {value}
-      </AppText>
-      <AppText size="caption" tone="secondary" centered>
+      </Typography>
+      <Typography size="caption" tone="secondary" centered>
         {label}
-      </AppText>
+      </Typography>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { colors, radii, sizes, space } from '../../config/theme';
 import { useMuted } from '../../hooks/player/useGuidanceSound';
 import type { Session } from '../../playback/session';
 import type { LessonOutline } from '../../storage/courses/readStages';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
@@ -49,9 +49,9 @@ export function PlayerHeader({
         style={styles.progress}
       >
         <View style={styles.position}>
-          <AppText size="caption" weight="bold">
+          <Typography size="caption" weight="bold">
             {position}
-          </AppText>
+          </Typography>
           <ChevronDown size={16} color={colors.white} />
         </View>
         <ProgressBar fraction={number / route.length} label={position} />

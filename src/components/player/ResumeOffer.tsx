@@ -8,7 +8,7 @@ import type {
   LessonOutline,
   StageHeading,
 } from '../../storage/courses/readStages';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Heading } from '../common/Heading';
@@ -50,9 +50,9 @@ export function ResumeOffer({
       <View style={styles.place}>
         <Heading>{stage.title}</Heading>
         <ProgressBar fraction={leftAt / stages.length} label={position} />
-        <AppText size="small" tone="secondary">
+        <Typography size="small" tone="secondary">
           {position}
-        </AppText>
+        </Typography>
       </View>
       <ButtonRow>
         <Button

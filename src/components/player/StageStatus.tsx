@@ -11,7 +11,7 @@ import type { StageElement } from '../../course/types';
 import { useFormats } from '../../hooks/common/useFormats';
 import type { Visit } from '../../playback/session';
 import { nextTimerSec } from '../../playback/stagePlay';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { IconButton } from '../common/IconButton';
 import { MenuSheet } from '../common/MenuSheet';
 import { Pill } from '../common/Pill';
@@ -99,9 +99,9 @@ function Figure({
   return (
     <Pill style={styles.figure}>
       <Icon size={16} color={colors.accent} />
-      <AppText role={role} size="small" weight="bold">
+      <Typography role={role} size="small" weight="bold">
         {value}
-      </AppText>
+      </Typography>
     </Pill>
   );
 }

@@ -7,7 +7,7 @@ import type { Results } from '../../course/api/results';
 import { useFormFactor } from '../../hooks/common/useFormFactor';
 import { useCourse } from '../../hooks/course/useCourses';
 import { FailureBanner } from '../account/FailureBanner';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { Heading } from '../common/Heading';
 import { ExportResultsButton } from './ExportResultsButton';
@@ -34,9 +34,9 @@ export function ResultsDashboard({
   const column = [styles.column, { paddingBottom }];
   const overview = (
     <View style={styles.overview}>
-      <AppText tone="secondary" numberOfLines={2}>
+      <Typography tone="secondary" numberOfLines={2}>
         {title}
-      </AppText>
+      </Typography>
       <FailureBanner error={query.isRefetchError && query.error} />
       <TotalTiles totals={results.totals} />
       <StageChart stages={results.stages} />

@@ -5,7 +5,7 @@ import { useRunReports } from '../../hooks/results/useRunReports';
 import { useCourseLink } from '../../hooks/sharing/useSharedCourse';
 import type { Run } from '../../playback/run';
 import type { CourseLink } from '../../storage/cloud/courseLinks';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Dialog } from '../common/Dialog';
@@ -37,9 +37,9 @@ function LinkedRunReporter({ link, run }: { link: CourseLink; run: Run }) {
       ignoresOutsideTaps
       onClose={() => setPutOff(true)}
     >
-      <AppText size="caption" tone="faint">
+      <Typography size="caption" tone="faint">
         {t('results.consent.later')}
-      </AppText>
+      </Typography>
       <ButtonRow>
         <Button
           label={t('results.consent.decline')}

@@ -4,7 +4,7 @@ import { wrongTapsPerRun } from '../../cloud/results/authorResults';
 import { colors, radii, sizes, space, textColors } from '../../config/theme';
 import type { StageFigures } from '../../course/api/results';
 import { useFormats } from '../../hooks/common/useFormats';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { ProgressBar } from '../common/ProgressBar';
 
 interface StageBarsProps {
@@ -38,22 +38,22 @@ export function StageBars({ stage, scale, isHardest }: StageBarsProps) {
       style={[styles.stage, isHardest && styles.hardest]}
     >
       {isHardest && (
-        <AppText size="caption" weight="bold" tone="accent">
+        <Typography size="caption" weight="bold" tone="accent">
           {t(wrongTaps > 0 ? 'results.chart.hardest' : 'results.chart.slowest')}
-        </AppText>
+        </Typography>
       )}
       <View style={styles.halves}>
-        <AppText
+        <Typography
           size="small"
           weight="medium"
           numberOfLines={2}
           style={styles.half}
         >
           {`${stage.lessonNumber}.${stage.stageNumber} ${stage.title}`}
-        </AppText>
-        <AppText size="caption" tone="secondary">
+        </Typography>
+        <Typography size="caption" tone="secondary">
           {t('results.runs', { count: stage.runs })}
-        </AppText>
+        </Typography>
       </View>
       {stage.runs > 0 && (
         <View style={styles.halves}>
@@ -62,9 +62,9 @@ export function StageBars({ stage, scale, isHardest }: StageBarsProps) {
               <View aria-hidden>
                 <ProgressBar {...bar} />
               </View>
-              <AppText size="caption" tone="secondary">
+              <Typography size="caption" tone="secondary">
                 {bar.label}
-              </AppText>
+              </Typography>
             </View>
           ))}
         </View>

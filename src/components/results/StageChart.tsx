@@ -9,7 +9,7 @@ import {
 } from '../../cloud/results/authorResults';
 import { colors, radii, space } from '../../config/theme';
 import type { StageFigures } from '../../course/api/results';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Heading } from '../common/Heading';
 import { IconButton } from '../common/IconButton';
 import { StageBars } from './StageBars';
@@ -59,13 +59,18 @@ export function StageChart({ stages }: StageChartProps) {
             disabled={first === 0}
             onPress={() => show(first - 1)}
           />
-          <AppText size="small" tone="secondary" centered style={styles.range}>
+          <Typography
+            size="small"
+            tone="secondary"
+            centered
+            style={styles.range}
+          >
             {t('results.chart.range', {
               first: first + 1,
               last: end,
               total: stages.length,
             })}
-          </AppText>
+          </Typography>
           <IconButton
             icon={ChevronRight}
             label={t('results.chart.later')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../config/theme';
 import type { ResultTotals } from '../../course/api/results';
 import { useFormats } from '../../hooks/common/useFormats';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 
 interface TotalTilesProps {
   totals: ResultTotals;
@@ -28,12 +28,12 @@ export function TotalTiles({ totals }: TotalTilesProps) {
     <View style={styles.tiles}>
       {tiles.map(([name, figure]) => (
         <View key={name} accessible style={styles.tile}>
-          <AppText size="display" weight="bold">
+          <Typography size="display" weight="bold">
             {figure ?? '–'}
-          </AppText>
-          <AppText size="caption" tone="secondary">
+          </Typography>
+          <Typography size="caption" tone="secondary">
             {t(`results.total.${name}`)}
-          </AppText>
+          </Typography>
         </View>
       ))}
     </View>

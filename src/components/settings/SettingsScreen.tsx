@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { useSignInWhenDue } from '../../hooks/account/useSignInWhenDue';
 import { AccountSection } from '../account/AccountSection';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Screen } from '../layout/Screen';
 import { StorageSection } from '../media/StorageSection';
 import { LanguageRow } from './LanguageRow';
@@ -18,9 +18,9 @@ export function SettingsScreen() {
       <SettingsSection title={t('settings.general')}>
         <LanguageRow />
       </SettingsSection>
-      <AppText size="caption" tone="faint" centered>
+      <Typography size="caption" tone="faint" centered>
         {t('settings.version', { version })}
-      </AppText>
+      </Typography>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { colors, radii, space } from '../../config/theme';
 import type { BackupSummary } from '../../course/api/backups';
 import { useNeedsConnection } from '../../hooks/account/useCloud';
 import { useFormats } from '../../hooks/common/useFormats';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 
@@ -29,10 +29,10 @@ export function BackupCard({ backup, onRestore, onDelete }: BackupCardProps) {
   return (
     <View role="group" aria-label={title} style={styles.card}>
       <View style={styles.words}>
-        <AppText weight="medium">{title}</AppText>
-        <AppText size="caption" tone="secondary">
+        <Typography weight="medium">{title}</Typography>
+        <Typography size="caption" tone="secondary">
           {facts.filter(Boolean).join(' · ')}
-        </AppText>
+        </Typography>
       </View>
       <View style={styles.actions}>
         <Button

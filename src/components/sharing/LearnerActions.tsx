@@ -7,7 +7,7 @@ import {
   useReceiveCourse,
 } from '../../hooks/sharing/useSharedCourse';
 import type { CourseLink } from '../../storage/cloud/courseLinks';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Banner } from '../common/Banner';
 import { ConsentSwitch } from '../results/ConsentSwitch';
 import { DownloadProgress } from './DownloadProgress';
@@ -40,9 +40,9 @@ export function LearnerActions({ link }: LearnerActionsProps) {
       ) : (
         <ConsentSwitch courseId={link.courseId} />
       )}
-      <AppText size="small" tone="secondary">
+      <Typography size="small" tone="secondary">
         {t('sharing.received.readOnly')}
-      </AppText>
+      </Typography>
       <DownloadProgress task={update} />
     </>
   );

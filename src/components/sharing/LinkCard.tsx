@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../config/theme';
 import { formatShareCode, type Share } from '../../course/api/sharing';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { QrCode } from './QrCode';
 
 interface LinkCardProps {
@@ -18,15 +18,15 @@ export function LinkCard({ share: { code, link } }: LinkCardProps) {
         <QrCode text={link} side={132} />
       </View>
       <View style={styles.words}>
-        <AppText size="caption" tone="secondary">
+        <Typography size="caption" tone="secondary">
           {t('sharing.link.code')}
-        </AppText>
-        <AppText selectable size="title" weight="bold" tone="accent">
+        </Typography>
+        <Typography selectable size="title" weight="bold" tone="accent">
           {formatShareCode(code)}
-        </AppText>
-        <AppText selectable size="caption" tone="secondary">
+        </Typography>
+        <Typography selectable size="caption" tone="secondary">
           {link}
-        </AppText>
+        </Typography>
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { useBackupState } from '../../hooks/sharing/useBackup';
 import type { Publishing } from '../../hooks/sharing/usePublishing';
 import { FailureBanner } from '../account/FailureBanner';
 import { CourseCheckSheet } from '../check/CourseCheckSheet';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -41,16 +41,16 @@ export function LinkSection({
       {share ? (
         <LinkCard share={share} />
       ) : (
-        <AppText size="small" tone="secondary">
+        <Typography size="small" tone="secondary">
           {t('sharing.link.why')}
-        </AppText>
+        </Typography>
       )}
       <FailureBanner error={error} />
       {hasChanges && (
         <>
-          <AppText size="small" tone="accent">
+          <Typography size="small" tone="accent">
             {t('sharing.link.unpublished')}
-          </AppText>
+          </Typography>
           <Button
             variant={mainVariant}
             icon={Upload}

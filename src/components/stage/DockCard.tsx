@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../../config/theme';
 import { useFormFactor } from '../../hooks/common/useFormFactor';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Heading } from '../common/Heading';
 
 interface DockCardProps {
@@ -34,7 +34,7 @@ export function DockCard({ title, message, picture, children }: DockCardProps) {
         {picture}
         <View aria-live="polite" style={styles.words}>
           <Heading>{title}</Heading>
-          {message ? <AppText size="large">{message}</AppText> : null}
+          {message ? <Typography size="large">{message}</Typography> : null}
         </View>
       </ScrollView>
       {children}

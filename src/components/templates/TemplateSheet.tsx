@@ -6,7 +6,7 @@ import { TEMPLATES } from '../../course/templates/templates';
 import { cleanText } from '../../course/text';
 import type { Stage } from '../../course/types';
 import { useTemplateForm } from '../../hooks/templates/useTemplateForm';
-import { AppText } from '../common/AppText';
+import { Typography } from '../common/Typography';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
@@ -48,9 +48,9 @@ export function TemplateSheet({
       footer={
         <>
           {lacksChoice && (
-            <AppText role="alert" size="small" tone="wrong" centered>
+            <Typography role="alert" size="small" tone="wrong" centered>
               {t(`templates.${choice}.missing`)}
-            </AppText>
+            </Typography>
           )}
           <Button
             variant="primary"
@@ -70,9 +70,9 @@ export function TemplateSheet({
         autoFocus
         {...focusNext('heading')}
       />
-      <AppText size="caption" tone="faint">
+      <Typography size="caption" tone="faint">
         {t(`templates.${kind}.rowsHint`)}
-      </AppText>
+      </Typography>
       {rows.map(({ id }, index) => (
         <RowFields
           key={id}

@@ -1,7 +1,7 @@
 import { COURSE_END, type Route } from '../route';
 import type { StageSurvey } from './surveyStage';
 
-export type Problem =
+export type ProblemKind =
   | 'damaged'
   | 'deadEnd'
   | 'noWayToEnd'
@@ -12,7 +12,7 @@ export type Problem =
   | 'missingMedia';
 
 export interface Finding {
-  problem: Problem;
+  problem: ProblemKind;
   /** The elements at fault, where the problem has any. */
   names: string[];
 }
@@ -35,9 +35,9 @@ function reversed(links: Links): Links {
   return back;
 }
 
-const when = (isSo: boolean, problem: Problem): Finding[] =>
+const when = (isSo: boolean, problem: ProblemKind): Finding[] =>
   isSo ? [{ problem, names: [] }] : [];
-const naming = (names: string[], problem: Problem): Finding[] =>
+const naming = (names: string[], problem: ProblemKind): Finding[] =>
   names.length > 0 ? [{ problem, names }] : [];
 
 /** What is wrong with each stage of the route. A stage without a survey could not be read. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 
 interface FieldRowProps {
   label: string;
@@ -15,13 +15,13 @@ export function FieldRow({ label, children }: FieldRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <AppText
+      <Typography
         size="small"
         tone="secondary"
         style={{ width: LABEL_WIDTH * fontScale }}
       >
         {label}
-      </AppText>
+      </Typography>
       <View
         style={[styles.controls, { flexBasis: CONTROLS_WIDTH * fontScale }]}
       >

@@ -19,7 +19,7 @@ import {
   useLiveField,
   type LiveField,
 } from '../../../hooks/editor/useLiveField';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 
 export interface NumberBoxProps extends LiveField<number> {
   /** What a screen reader says. */
@@ -65,7 +65,7 @@ export function NumberBox({
         selectionColor={colors.accent}
         style={[styles.input, error !== undefined && styles.refused]}
       />
-      <AppText
+      <Typography
         aria-hidden
         size="small"
         weight="bold"
@@ -73,7 +73,7 @@ export function NumberBox({
         style={[styles.mark, { color: markColor }]}
       >
         {mark}
-      </AppText>
+      </Typography>
     </View>
   );
 }

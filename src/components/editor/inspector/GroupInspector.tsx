@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from '../../../hooks/common/useStore';
 import type { Workbench } from '../../../hooks/editor/useWorkbench';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 import { SwitchRow } from '../../common/SwitchRow';
 import { FormPanel } from '../FormPanel';
 import { SelectionActions } from './SelectionActions';
@@ -28,9 +28,9 @@ export function GroupInspector({ bench }: GroupInspectorProps) {
       actions={<SelectionActions bench={bench} />}
       onClose={() => editor.select([])}
     >
-      <AppText size="small" tone="secondary">
+      <Typography size="small" tone="secondary">
         {t('editor.groupHint')}
-      </AppText>
+      </Typography>
       <SwitchRow
         label={t('editor.look.visible')}
         value={areVisible}

@@ -7,7 +7,7 @@ import {
   savedStage,
 } from '../../../hooks/editor/EditorSession';
 import type { Workbench } from '../../../hooks/editor/useWorkbench';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 import { Touchable } from '../../common/Touchable';
 import { FormPanel } from '../FormPanel';
 import { AnimationTab } from './AnimationTab';
@@ -54,7 +54,7 @@ export function Inspector({ bench }: InspectorProps) {
           onPress={() => editor.state.update({ tab })}
           style={[styles.tab, tab === openTab && styles.open]}
         >
-          <AppText
+          <Typography
             size="small"
             weight="medium"
             tone={tab === openTab ? 'primary' : 'secondary'}
@@ -62,7 +62,7 @@ export function Inspector({ bench }: InspectorProps) {
           >
             {t(`editor.tab.${tab}`)}
             {tab === 'triggers' && triggerCount > 0 && ` ${triggerCount}`}
-          </AppText>
+          </Typography>
         </Touchable>
       ))}
     </View>

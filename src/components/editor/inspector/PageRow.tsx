@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useSelectedNumber } from '../../../hooks/editor/useSelectedNumber';
 import { usePageCount } from '../../../hooks/media/usePageCount';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 import { IconButton } from '../../common/IconButton';
 import { FieldRow } from '../fields/FieldRow';
 import { NumberBox } from '../fields/NumberBox';
@@ -32,9 +32,9 @@ export function PageRow({ editor, element }: TabProps) {
         value={value}
         onChange={turnTo}
       />
-      <AppText tone="secondary">
+      <Typography tone="secondary">
         {t('editor.look.ofPages', { pages: count })}
-      </AppText>
+      </Typography>
       <IconButton
         icon={ChevronRight}
         label={t('editor.look.nextPage')}

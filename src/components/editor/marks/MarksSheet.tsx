@@ -3,7 +3,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Alignment } from '../../../course/types';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { ButtonRow } from '../../common/ButtonRow';
@@ -35,13 +35,13 @@ export function MarksSheet({
   };
   return (
     <Sheet title={t('editor.marks.title')} onClose={onClose}>
-      <AppText tone="secondary">
+      <Typography tone="secondary">
         {alignment
           ? t('editor.marks.measured', {
               centimetres: Math.round(alignment.distance * 100),
             })
           : t('editor.marks.why')}
-      </AppText>
+      </Typography>
       {alignment && (
         <>
           <MarkFields

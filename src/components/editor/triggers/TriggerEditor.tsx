@@ -21,7 +21,7 @@ import {
   type EditorSession,
 } from '../../../hooks/editor/EditorSession';
 import { useTriggerSentence } from '../../../hooks/editor/useTriggerSentence';
-import { AppText } from '../../common/AppText';
+import { Typography } from '../../common/Typography';
 import { Button } from '../../common/Button';
 import { ChoiceChips } from '../../common/ChoiceChips';
 import { FieldRow } from '../fields/FieldRow';
@@ -66,14 +66,14 @@ export function TriggerEditor({ editor }: TriggerEditorProps) {
         />
       }
       pinned={
-        <AppText
+        <Typography
           weight="medium"
           tone={isBroken ? 'wrong' : 'accent'}
           aria-live="polite"
           numberOfLines={3}
         >
           {sentence}
-        </AppText>
+        </Typography>
       }
       onClose={() => setDraft(null)}
     >

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { fonts, fontSizes, textColors, type Tone } from '../../config/theme';
 
-interface AppTextProps extends TextProps {
+interface TypographyProps extends TextProps {
   size?: keyof typeof fontSizes;
   weight?: keyof typeof fonts;
   tone?: Tone;
@@ -9,14 +9,14 @@ interface AppTextProps extends TextProps {
 }
 
 // All text goes through here, so the typeface and the scale are set in one place.
-export function AppText({
+export function Typography({
   size = 'body',
   weight = 'regular',
   tone = 'primary',
   centered,
   style,
   ...props
-}: AppTextProps) {
+}: TypographyProps) {
   const look = {
     color: textColors[tone],
     fontFamily: fonts[weight],
