@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { signIn, signInFromHome } from './support/account';
 import { addLesson, openNewStage } from './support/authoring';
 import { pickFiles } from './support/courses';
+import { countStoredFiles } from './support/media';
 import { button, setSwitch, tap, text, toggle } from './support/screen';
 import {
   backUp,
@@ -182,7 +183,8 @@ test('a conflict can end with either version, or with both', async ({
   await expect(
     text(page, '"Valve Basics" could not be backed up.'),
   ).toBeVisible();
-  await tap(page, 'Review', /^Choose a version/, /^Keep both/);
+  await tap(page, 'Review', /^Choose a version/, 'Cancel', 'Close');
+  await tap(page, 'Back up Choose a version', /^Keep both/);
   await expect(text(sheet(page), 'Backed up')).toBeVisible();
   await tap(page, 'Close');
   await expectLessons(page, ['Parts', 'Kept', 'Mine']);
@@ -220,12 +222,7 @@ test('deleting a course frees its media, and its backup can then be deleted from
   await signInFromHome(page);
   await buildCourseWithPhotos(page);
   await backUp(page);
-  const countMedia = () =>
-    page.evaluate(async () => {
-      const { files } = globalThis.device;
-      return (await files.list(`${files.dataFolder}/media`)).length;
-    });
-  expect(await countMedia()).toBe(2);
+  expect(await countStoredFiles(page)).toBe(2);
   await tap(page, 'Delete');
   await tap(page.getByRole('dialog'), 'Delete');
 
@@ -233,5 +230,5 @@ test('deleting a course frees its media, and its backup can then be deleted from
   await tap(page.getByRole('dialog'), 'Delete');
   await expect(text(page, 'Backups not on this phone')).toBeHidden();
   expect(await backupsOf(page)).toEqual([]);
-  expect(await countMedia()).toBe(0);
+  expect(await countStoredFiles(page)).toBe(0);
 });

@@ -132,7 +132,7 @@ test('two phones lose no edit unless its user chose so', async () => {
 
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), play),
-    { seed: 2027, numRuns: 8, unbiased: true, endOnFailure: true },
+    { seed: 2027, numRuns: 15, unbiased: true, endOnFailure: true },
   );
   expect(new Set(choices)).toEqual(new Set(CONFLICT_CHOICES));
 });

@@ -184,7 +184,9 @@ test('a thumbnail shows only what can be seen', () => {
     inner,
     shape('Hidden', { posX: 1, color: '#00FF00', visible: false }),
   ).map(({ fill }) => fill);
-  expect(fills).toEqual(Array(3).fill(expect.stringMatching(/^#..0000$/)));
+  expect(fills).toEqual(
+    Array(3).fill(expect.stringMatching(/^#[\da-f]{2}0000$/)),
+  );
   expect(marksOf(label('Words')).map(({ type }) => type)).toEqual(['card']);
   expect(marksOf()).toEqual([]);
 });
