@@ -5,9 +5,6 @@ import pg from 'pg';
 const DEV_DATABASE = 'benchstep_dev';
 const ALREADY_EXISTS = ['42P04', '23505'];
 
-/** Its message says what to do, so show it without a stack. */
-class PostgresUnavailable extends Error {}
-
 export interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
@@ -48,7 +45,7 @@ async function run(statement: string): Promise<void> {
   } catch (thrown) {
     const failure = thrown as NodeJS.ErrnoException;
     if (!ALREADY_EXISTS.includes(failure.code ?? '')) {
-      throw new PostgresUnavailable(explain(failure, client));
+      throw new Error(explain(failure, client));
     }
   } finally {
     await client.end();

@@ -11,7 +11,14 @@ import {
   sizeOf,
   transformOf,
 } from './space';
-import type { ElementMedia, SceneNode, StageMedia, Vec3 } from './types';
+import type {
+  Box,
+  ElementMedia,
+  SceneNode,
+  StageMedia,
+  Transform,
+  Vec3,
+} from './types';
 
 /** What elements are drawn with, beyond their own fields. */
 export interface Materials {
@@ -58,6 +65,16 @@ function cardSize(aspect: number): Vec3 {
   ];
 }
 
+/** Centres `bounds` on the origin and scales its longest side to `UNIT_SIZE`. */
+export function getFitTransform(bounds: Box): Transform {
+  const scale = UNIT_SIZE / Math.max(...sizeOf(bounds));
+  return {
+    position: scaled(centerOf(bounds), -scale),
+    rotation: ORIGIN,
+    scale,
+  };
+}
+
 function mediaLook(media: ElementMedia, missingLabel: string): Look {
   switch (media.type) {
     case 'picture':
@@ -76,13 +93,7 @@ function mediaLook(media: ElementMedia, missingLabel: string): Look {
         size: cardSize(media.aspect),
       };
     case 'model': {
-      const size = sizeOf(media.bounds);
-      const scale = UNIT_SIZE / Math.max(...size);
-      const fit = {
-        position: scaled(centerOf(media.bounds), -scale),
-        rotation: ORIGIN,
-        scale,
-      };
+      const fit = getFitTransform(media.bounds);
       return {
         body: {
           type: 'model',
@@ -90,7 +101,7 @@ function mediaLook(media: ElementMedia, missingLabel: string): Look {
           fit,
           proxyMeshes: media.proxyMeshes,
         },
-        size: scaled(size, scale),
+        size: scaled(sizeOf(media.bounds), fit.scale),
       };
     }
     case 'missing':

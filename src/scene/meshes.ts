@@ -6,7 +6,7 @@ import {
   turnedAboutY,
   add,
 } from './space';
-import type { Vec3 } from './types';
+import type { IndexedMesh, Vec3 } from './types';
 
 interface Vertex {
   position: Vec3;
@@ -107,11 +107,8 @@ export function latheQuads(profile: ProfileEdge[], segments: number): Quad[] {
   );
 }
 
-export interface TriangleMesh {
-  positions: Vec3[];
+export interface TriangleMesh extends IndexedMesh {
   normals: Vec3[];
-  /** Three for each triangle. */
-  indices: number[];
 }
 
 export function triangulate(quads: Quad[]): TriangleMesh {

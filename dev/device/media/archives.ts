@@ -1,5 +1,5 @@
 import { MEGABYTE } from '../../../src/course/limits';
-import type { OnProgress } from '../../../src/course/pacing';
+import { progressBetween, type OnProgress } from '../../../src/course/pacing';
 import type { Archives } from '../../../src/device/archives';
 import type { Files } from '../../../src/device/files';
 import { listDeep } from '../../../src/storage/media/folders';
@@ -24,8 +24,13 @@ function createProgressHandler(
   entryCount: number,
   onProgress?: OnProgress,
 ) {
+  const onEntryProgress = progressBetween(
+    entryIndex / entryCount,
+    (entryIndex + 1) / entryCount,
+    onProgress,
+  );
   return (processedBytes: number, totalBytes: number) =>
-    onProgress?.((entryIndex + processedBytes / totalBytes) / entryCount);
+    onEntryProgress(processedBytes / totalBytes);
 }
 
 export function browserArchives(files: Files): Archives {

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import {
   ScrollView,
-  StyleSheet,
   View,
   type HostInstance,
   type LayoutChangeEvent,
@@ -42,7 +41,6 @@ export function FormScroll({
       {...props}
       ref={scrollView}
       tabIndex={0}
-      contentContainerStyle={styles.contentContainer}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) =>
@@ -62,5 +60,3 @@ export function FormScroll({
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ contentContainer: { flexGrow: 1 } });

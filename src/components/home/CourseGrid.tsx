@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,9 +38,13 @@ export function CourseGrid({ courses }: CourseGridProps) {
   const duplicate = useDuplicateCourse();
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const columnCount = columnsFor(width);
-  const userRows = splitIntoRows(
-    courses.filter(({ access }) => access !== 'sample'),
-    columnCount,
+  const userRows = useMemo(
+    () =>
+      splitIntoRows(
+        courses.filter(({ access }) => access !== 'sample'),
+        columnCount,
+      ),
+    [courses, columnCount],
   );
   const samples = SAMPLES.flatMap(
     ({ document }) => courses.find(({ id }) => id === document.id) ?? [],

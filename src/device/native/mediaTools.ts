@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import ImageEditor from '@react-native-community/image-editor';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import PdfPageImage from 'react-native-pdf-page-image';
@@ -21,13 +22,13 @@ async function keep(
   return { width, height };
 }
 
-let lastPdfJob: Promise<unknown> = Promise.resolve();
+const pdfMutex = new Mutex();
 
 /** One job at a time, because closing a PDF deletes every page that was drawn from it. */
 function withPdf<Result>(path: string, job: () => Promise<Result>) {
-  const result = lastPdfJob.then(job).finally(() => PdfPageImage.close(path));
-  lastPdfJob = result.catch(() => {});
-  return result;
+  return pdfMutex.runExclusive(() =>
+    job().finally(() => PdfPageImage.close(path)),
+  );
 }
 
 export const mediaTools: MediaTools = {

@@ -1,20 +1,19 @@
 import { ELEMENT_COLORS } from '../../config/elementColors';
+import type { TriangleMesh } from '../meshes';
 import { roughMesh, UNIT_SIZE } from '../shapes';
 import { cross, normalized, scaled, subtract } from '../space';
 import type { IndexedMesh, SceneNode, Transform, Vec3 } from '../types';
 
-type ShadedMesh = IndexedMesh & { normals: Vec3[] };
-
 /** A single-colour mesh to rasterize. */
 export interface Solid {
-  mesh: ShadedMesh;
+  mesh: TriangleMesh;
   stretch: Vec3;
   color: string;
   transform: Transform;
 }
 
 /** Duplicates shared vertices so that each triangle has its own face normal. */
-function addFlatNormals({ positions, indices }: IndexedMesh): ShadedMesh {
+function addFlatNormals({ positions, indices }: IndexedMesh): TriangleMesh {
   const vertices = indices.map(index => positions[index] as Vec3);
   const normals: Vec3[] = [];
   for (let offset = 0; offset < vertices.length; offset += 3) {

@@ -2,15 +2,9 @@ import type { Buffer } from 'buffer';
 import { mat4, vec3 } from 'gl-matrix';
 import { ELEMENT_COLORS } from '../../../config/elementColors';
 import { formatLinearRgb } from '../../../scene/colors';
-import { UNIT_SIZE } from '../../../scene/shapes';
+import { getFitTransform } from '../../../scene/elementNodes';
 import { simplifyMesh } from '../../../scene/simplifyMesh';
-import {
-  centerOf,
-  scaled,
-  sizeOf,
-  subtract,
-  transformed,
-} from '../../../scene/space';
+import { matrixOf, transformed } from '../../../scene/space';
 import type { ProxyMesh, Vec3 } from '../../../scene/types';
 import { itemAt, type Accessor, type Glb, type Gltf } from './gltf';
 import { getElementByteLength } from './modelSupport';
@@ -64,8 +58,7 @@ async function buildProxyMesh(
   primitive: PrimitiveInstance,
 ): Promise<ProxyMesh> {
   const { gltf, bounds } = model;
-  const center = centerOf(bounds);
-  const scale = UNIT_SIZE / Math.max(...sizeOf(bounds));
+  const fitMatrix = matrixOf(getFitTransform(bounds));
   const positions = await readAccessor(
     file,
     model,
@@ -76,7 +69,7 @@ async function buildProxyMesh(
       // `bounds` comes from the accessors' declared min and max, which the data may exceed.
       vec3.max(position, position, bounds.min);
       vec3.min(position, position, bounds.max);
-      return scaled(subtract(position, center), scale);
+      return transformed(position, fitMatrix);
     },
   );
   const indexAccessor = gltf.accessors[primitive.indices ?? -1];
